@@ -1,0 +1,4 @@
+export const auth = {
+  errors: {},
+  fieldErrors: {},
+} as const;

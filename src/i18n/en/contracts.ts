@@ -1,0 +1,4 @@
+export const contracts = {
+  errors: {},
+  fieldErrors: {},
+} as const;

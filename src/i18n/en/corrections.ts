@@ -1,0 +1,4 @@
+export const corrections = {
+  errors: {},
+  fieldErrors: {},
+} as const;

@@ -1,0 +1,4 @@
+export const documents = {
+  errors: {},
+  fieldErrors: {},
+} as const;

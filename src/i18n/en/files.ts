@@ -1,0 +1,4 @@
+export const files = {
+  errors: {},
+  fieldErrors: {},
+} as const;

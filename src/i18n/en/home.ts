@@ -1,0 +1,4 @@
+export const home = {
+  errors: {},
+  fieldErrors: {},
+} as const;

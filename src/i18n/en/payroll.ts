@@ -1,0 +1,4 @@
+export const payroll = {
+  errors: {},
+  fieldErrors: {},
+} as const;

@@ -1,0 +1,4 @@
+export const picker = {
+  errors: {},
+  fieldErrors: {},
+} as const;

@@ -1,0 +1,4 @@
+export const privacy = {
+  errors: {},
+  fieldErrors: {},
+} as const;

@@ -1,0 +1,4 @@
+export const support = {
+  errors: {},
+  fieldErrors: {},
+} as const;

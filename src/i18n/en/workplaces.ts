@@ -1,0 +1,4 @@
+export const workplaces = {
+  errors: {},
+  fieldErrors: {},
+} as const;
