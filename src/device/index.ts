@@ -1,0 +1,10 @@
+export { DeviceProvider, useDevice, type DeviceAdapters } from "./DeviceProvider";
+export * from "./interfaces/dateTimePicker";
+export * from "./interfaces/images";
+export * from "./interfaces/notifications";
+export * from "./interfaces/photoPicker";
+export * from "./interfaces/secureStorage";
+export * from "./interfaces/sharing";
+export * from "./interfaces/signaturePad";
+export * from "./interfaces/systemSettings";
+export * from "./interfaces/uploader";
