@@ -2,7 +2,7 @@
 import "intl-pluralrules";
 
 import { getLocales } from "expo-localization";
-import { createInstance } from "i18next";
+import i18n from "i18next";
 import { initReactI18next } from "react-i18next";
 
 import { en } from "./en";
@@ -21,7 +21,7 @@ export function getDeviceLanguage(): string {
   return languageCodes.find((code) => code !== null && code in resources) ?? "en";
 }
 
-export const i18n = createInstance();
+export { i18n };
 
 void i18n.use(initReactI18next).init({
   resources,
