@@ -1,0 +1,160 @@
+import { Add } from "iconsax-react-nativejs";
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Animated,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStyles, radii, sizes, spacing, useReduceMotion } from "../theme";
+import { IconButton } from "./IconButton";
+import { useBottomInset } from "./ScreenFrame";
+import { Row, Stack } from "./Stack";
+import { Text } from "./Text";
+import { ToastHost } from "./Toast";
+
+export interface SheetProps extends PropsWithChildren {
+  visible: boolean;
+  /** Called by the close button, a press outside the sheet, and Android's back button. */
+  onClose: () => void;
+  title: string;
+  message?: string;
+  /** Pinned under the content. */
+  footer?: ReactNode;
+  /** Takes the full height and leaves scrolling to the children, for a virtualized list. */
+  fullHeight?: boolean;
+  /** Called on iOS once the sheet is gone, when another modal can be presented. */
+  onDismiss?: () => void;
+}
+
+/** A bottom sheet. Its children are mounted only while it is visible. */
+export function Sheet({ visible, onDismiss, ...panelProps }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  return (
+    <Modal
+      aria-label={panelProps.title}
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={useReduceMotion() ? "none" : "fade"}
+      onRequestClose={panelProps.onClose}
+      onDismiss={onDismiss}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={panelProps.onClose} style={styles.scrim} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.md - bottomInset}
+        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <SheetPanel {...panelProps} />
+      </KeyboardAvoidingView>
+      {/* A modal is its own native window, which covers the root toast host. */}
+      {visible && <ToastHost />}
+    </Modal>
+  );
+}
+
+function SheetPanel({
+  title,
+  message,
+  footer,
+  fullHeight,
+  onClose,
+  children,
+}: Omit<SheetProps, "visible">): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const paddingBottom = useBottomInset();
+  const { height } = useWindowDimensions();
+  const isMotionReduced = useReduceMotion();
+  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : height / 2));
+
+  useEffect(() => {
+    const animation = Animated.spring(translateY, {
+      toValue: 0,
+      stiffness: 320,
+      damping: 32,
+      overshootClamping: true,
+      useNativeDriver: true,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [translateY]);
+
+  const content = (
+    <>
+      {message ? <Text color="secondary">{message}</Text> : null}
+      {children}
+    </>
+  );
+
+  return (
+    <Animated.View
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.panel,
+        fullHeight && styles.fill,
+        { paddingBottom, transform: [{ translateY }] },
+      ]}
+    >
+      <Row style={styles.header}>
+        <Text role="heading" variant="heading" style={styles.fill}>
+          {title}
+        </Text>
+        <IconButton
+          variant="neutral"
+          icon={Add}
+          label={t("common.close")}
+          onPress={onClose}
+          style={styles.closeButton}
+        />
+      </Row>
+      {fullHeight ? (
+        <View style={[styles.content, styles.fill]}>{content}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {content}
+        </ScrollView>
+      )}
+      {footer ? (
+        <Stack gap="sm" style={styles.footer}>
+          {footer}
+        </Stack>
+      ) : null}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  panel: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: "center",
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingLeft: spacing.gutter, paddingRight: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  // Iconsax has no plain cross, so the plus icon is rotated.
+  closeButton: { transform: [{ rotate: "45deg" }] },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
+}));

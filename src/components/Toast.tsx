@@ -1,0 +1,86 @@
+import { InfoCircle, TickCircle, Warning2, type Icon } from "iconsax-react-nativejs";
+import type { ReactNode } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+
+import { createStyles, radii, spacing, type Tone } from "../theme";
+import { playHaptic } from "./haptics";
+import { RowContent } from "./ListRow";
+import { Pressable } from "./Pressable";
+import { screenStyles } from "./ScreenFrame";
+
+export interface ToastOptions {
+  title: string;
+  message?: string;
+  /** `success` and `error` also play their haptic. */
+  type?: "success" | "error" | "info";
+  icon?: Icon;
+  onPress?: () => void;
+}
+
+const TOAST_TYPES = {
+  success: { tone: "success", icon: TickCircle, durationMs: 3000 },
+  error: { tone: "danger", icon: Warning2, durationMs: 6000 },
+  info: { tone: "accent", icon: InfoCircle, durationMs: 4500 },
+} as const;
+
+interface ToastCardProps {
+  tone: Tone;
+  icon: Icon;
+}
+
+/** Shows a short notice at the top of the window, and announces it to screen readers. */
+export function showToast({ title, message, type = "success", icon, onPress }: ToastOptions): void {
+  const defaults = TOAST_TYPES[type];
+  if (type !== "info") playHaptic(type);
+  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+  Toast.show({
+    type: "card",
+    text1: title,
+    text2: message,
+    visibilityTime: defaults.durationMs,
+    props: { tone: defaults.tone, icon: icon ?? defaults.icon } satisfies ToastCardProps,
+    onPress: () => {
+      Toast.hide();
+      onPress?.();
+    },
+  });
+}
+
+function ToastCard({
+  text1 = "",
+  text2,
+  props,
+  isVisible,
+  onPress,
+}: ToastConfigParams<ToastCardProps>): ReactNode {
+  const styles = useStyles();
+  if (!isVisible) return null;
+  return (
+    <View style={screenStyles.column}>
+      <Pressable onPress={onPress} style={styles.card}>
+        <RowContent title={text1} subtitle={text2} subtitleLines={3} {...props} />
+      </Pressable>
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = { card: (params) => <ToastCard {...params} /> };
+
+/** Renders the toasts of `showToast`. Mount it after the navigator. */
+export function ToastHost(): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={toastConfig} type="card" topOffset={top + spacing.sm} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+  },
+}));

@@ -1,0 +1,2 @@
+export { createTabIcon } from "./createTabIcon";
+export { TabBar } from "./TabBar";
