@@ -58,7 +58,11 @@ export function IconButton({
       {busy ? (
         <ActivityIndicator aria-hidden color={iconColor} />
       ) : (
-        <ButtonIcon size={21} color={iconColor} variant={variant === "primary" ? "Bold" : "Linear"} />
+        <ButtonIcon
+          size={21}
+          color={iconColor}
+          variant={variant === "primary" ? "Bold" : "Linear"}
+        />
       )}
       <Badge count={badgeCount} style={styles.badge} />
     </Pressable>

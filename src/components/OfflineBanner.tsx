@@ -1,16 +1,9 @@
-import { onlineManager } from "@tanstack/react-query";
 import { CloudCross } from "iconsax-react-nativejs";
-import { useSyncExternalStore, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useIsOnline } from "../hooks/useIsOnline";
 import { Banner } from "./Banner";
-
-const subscribe = (listener: () => void): (() => void) => onlineManager.subscribe(listener);
-const getIsOnline = (): boolean => onlineManager.isOnline();
-
-export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribe, getIsOnline);
-}
 
 /** Renders only while the phone is offline. */
 export function OfflineBanner(): ReactNode {

@@ -15,7 +15,13 @@ interface PillProps {
 }
 
 /** A status label. For one that can be pressed, use `Chip`. */
-export function Pill({ label, tone = "neutral", icon: PillIcon, dot, style }: PillProps): ReactNode {
+export function Pill({
+  label,
+  tone = "neutral",
+  icon: PillIcon,
+  dot,
+  style,
+}: PillProps): ReactNode {
   const { text, tint } = useTheme().tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: tint }, style]}>

@@ -23,7 +23,12 @@ export type RowContainerProps = Pick<
 export function RowContainer({ onPress, style, ...props }: RowContainerProps): ReactNode {
   const styles = useStyles();
   const isGrouped = useContext(RowGroupContext);
-  const rowStyle = [styles.row, !isGrouped && styles.card, props.disabled && styles.disabled, style];
+  const rowStyle = [
+    styles.row,
+    !isGrouped && styles.card,
+    props.disabled && styles.disabled,
+    style,
+  ];
 
   if (!onPress) {
     const { children, testID } = props;

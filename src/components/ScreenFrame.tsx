@@ -4,9 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsOnline } from "../hooks/useIsOnline";
 import { sizes, spacing } from "../theme";
 import { Backdrop } from "./Backdrop";
-import { OfflineBanner, useIsOnline } from "./OfflineBanner";
+import { OfflineBanner } from "./OfflineBanner";
 
 export interface ScreenFrameProps extends PropsWithChildren {
   /** Pinned above the content: a `Header`, and any control that must stay visible. */

@@ -152,7 +152,12 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  header: { paddingLeft: spacing.gutter, paddingRight: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  header: {
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
   // Iconsax has no plain cross, so the plus icon is rotated.
   closeButton: { transform: [{ rotate: "45deg" }] },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },

@@ -21,7 +21,12 @@ export function TextLink({
 }: TextLinkProps): ReactNode {
   return (
     <Pressable feedback="opacity" onPress={() => onPress()} style={[styles.link, style]} {...props}>
-      <Text variant="label" weight="bold" align="center" color={props.disabled ? "secondary" : color}>
+      <Text
+        variant="label"
+        weight="bold"
+        align="center"
+        color={props.disabled ? "secondary" : color}
+      >
         {label}
       </Text>
     </Pressable>

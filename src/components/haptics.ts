@@ -1,8 +1,4 @@
-import {
-  NotificationFeedbackType,
-  notificationAsync,
-  selectionAsync,
-} from "expo-haptics";
+import { NotificationFeedbackType, notificationAsync, selectionAsync } from "expo-haptics";
 
 export type HapticType = "success" | "warning" | "error" | "selection";
 
@@ -14,6 +10,7 @@ const FEEDBACK_TYPES = {
 
 /** Plays haptic feedback. A phone that cannot vibrate must not fail the action, so errors are dropped. */
 export function playHaptic(type: HapticType): void {
-  const playback = type === "selection" ? selectionAsync() : notificationAsync(FEEDBACK_TYPES[type]);
+  const playback =
+    type === "selection" ? selectionAsync() : notificationAsync(FEEDBACK_TYPES[type]);
   playback.catch(() => undefined);
 }

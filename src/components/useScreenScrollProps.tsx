@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { RefreshControl, StyleSheet, type ScrollViewProps } from "react-native";
 
+import { useIsOnline } from "../hooks/useIsOnline";
 import { spacing, useTheme } from "../theme";
-import { useIsOnline } from "./OfflineBanner";
 import { screenStyles, useBottomClearance } from "./ScreenFrame";
 
 export type RefreshHandler = () => Promise<unknown>;
