@@ -1,0 +1,83 @@
+"""What a service function runs in: one transaction and the effects that follow its commit."""
+
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
+from contextlib import asynccontextmanager
+from functools import partial
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+
+from daymark.core.adapters import Adapters
+from daymark.core.database import create_database_engine
+from daymark.core.realtime import DataChangedEvent, Realtime
+from daymark.core.schemas import Schema
+from daymark.core.settings import Settings
+
+logger = logging.getLogger(__name__)
+
+
+class Runtime:
+    """The resources that live as long as the process."""
+
+    def __init__(self, settings: Settings, adapters: Adapters) -> None:
+        self.settings = settings
+        self.adapters = adapters
+        self.engine = create_database_engine(settings.database_url)
+        self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.realtime = Realtime(settings.redis_url)
+
+    @asynccontextmanager
+    async def open_context(self) -> AsyncIterator["Context"]:
+        """Commit when the block ends, or roll back when it raises."""
+        async with self.session_factory() as session:
+            context = Context(self, session)
+            yield context
+            await context.commit()
+
+
+class Context:
+    """The state of one request, socket event or job step."""
+
+    def __init__(self, runtime: Runtime, session: AsyncSession) -> None:
+        self.session = session
+        self.settings = runtime.settings
+        self.adapters = runtime.adapters
+        self.now = runtime.adapters.clock.now()
+        self._realtime = runtime.realtime
+        self._effects: list[Callable[[], Awaitable[None]]] = []
+
+    def run_after_commit(self, effect: Callable[[], Awaitable[None]]) -> None:
+        """Schedule `effect`. Its failure is logged and does not fail the committed request."""
+        self._effects.append(effect)
+
+    def publish(self, rooms: Sequence[str], event: str, payload: Schema) -> None:
+        self.run_after_commit(partial(self._realtime.publish, rooms, event, payload))
+
+    def publish_change(self, rooms: Sequence[str], *tags: str) -> None:
+        """Tell the apps in `rooms` to refetch the routes that have one of the OpenAPI `tags`."""
+        self.publish(rooms, "data:changed", DataChangedEvent(tags=list(tags)))
+
+    def disconnect(self, room: str) -> None:
+        self.run_after_commit(partial(self._realtime.disconnect, room))
+
+    async def commit(self) -> None:
+        """Call this directly only to keep a write despite an error, or before slow work."""
+        await self.session.commit()
+        effects, self._effects = self._effects, []
+        for effect in effects:
+            try:
+                await effect()
+            except Exception:
+                logger.exception("effect failed after commit")
+
+
+async def open_request_context(request: Request) -> AsyncIterator[Context]:
+    runtime: Runtime = request.app.state.runtime
+    async with runtime.open_context() as context:
+        yield context
+
+
+# The "function" scope commits before the response is sent.
+RequestContext = Annotated[Context, Depends(open_request_context, scope="function")]

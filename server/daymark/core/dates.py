@@ -1,0 +1,25 @@
+from datetime import UTC, date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+
+def parse_month(month: str) -> date:
+    """Return the first day of a `YYYY-MM` month."""
+    return date.fromisoformat(f"{month}-01")
+
+
+def format_month(day: date) -> str:
+    return f"{day:%Y-%m}"
+
+
+def get_next_month_start(day: date) -> date:
+    return (day.replace(day=1) + timedelta(days=31)).replace(day=1)
+
+
+def get_day_start(day: date, zone: ZoneInfo) -> datetime:
+    """Return the UTC instant at which `day` starts in `zone`."""
+    return datetime.combine(day, time.min, zone).astimezone(UTC)
+
+
+def get_utc_offset_minutes(instant: datetime, zone: ZoneInfo) -> int:
+    offset = instant.astimezone(zone).utcoffset() or timedelta()
+    return offset // timedelta(minutes=1)
