@@ -1,0 +1,52 @@
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from daymark.accounts.errors import AccountErrorCode
+from daymark.accounts.models import AuthSession, User
+from daymark.accounts.sessions import authenticate_token
+from daymark.core.context import RequestContext
+from daymark.core.errors import ForbiddenError
+from daymark.core.i18n import Language, parse_accept_language
+
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+async def get_current_session(context: RequestContext, credentials: Credentials) -> AuthSession:
+    return await authenticate_token(context, credentials.credentials if credentials else "")
+
+
+CurrentSession = Annotated[AuthSession, Depends(get_current_session)]
+
+
+async def get_current_user(auth_session: CurrentSession) -> User:
+    return auth_session.user
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def require_unlocked_account(user: CurrentUser) -> None:
+    if user.deletion_requested_at is not None:
+        raise ForbiddenError(
+            AccountErrorCode.ACCOUNT_LOCKED, f"user {user.id} is locked by a deletion request"
+        )
+
+
+UNLOCKED_ACCOUNT = Depends(require_unlocked_account)
+"""Goes in the `dependencies` of each route that creates a work record or a message."""
+
+
+async def get_client_ip(request: Request) -> str:
+    return request.client.host if request.client else ""
+
+
+ClientIp = Annotated[str, Depends(get_client_ip)]
+
+
+async def get_request_language(request: Request) -> Language:
+    return parse_accept_language(request.headers.get("accept-language", ""))
+
+
+RequestLanguage = Annotated[Language, Depends(get_request_language)]

@@ -1,0 +1,93 @@
+"""Authentication, validation and acks for socket events."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from functools import partial
+from typing import Any, TypeVar
+
+from pydantic import Field, ValidationError
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+
+from daymark.accounts.models import User
+from daymark.accounts.sessions import authenticate_token
+from daymark.core.context import Context, Runtime
+from daymark.core.error_handlers import convert_to_api_error
+from daymark.core.errors import InvalidInputError
+from daymark.core.realtime import get_session_room, get_user_room
+from daymark.core.schemas import Schema
+
+PayloadT = TypeVar("PayloadT", bound=Schema)
+Handler = Callable[[Context, User, PayloadT], Awaitable[Schema | None]]
+RoomLister = Callable[[Context, User], Awaitable[list[str]]]
+
+
+class Handshake(Schema):
+    token: str = Field(default="", max_length=1024)
+
+
+@dataclass(frozen=True)
+class SocketRoute:
+    payload_class: type[Schema]
+    handler: Handler[Any]
+
+
+class SocketRouter:
+    """Maps client events to handlers, as an APIRouter maps paths."""
+
+    def __init__(self) -> None:
+        self.routes: dict[str, SocketRoute] = {}
+
+    def on(
+        self, event: str, payload_class: type[PayloadT]
+    ) -> Callable[[Handler[PayloadT]], Handler[PayloadT]]:
+        def register_handler(handler: Handler[PayloadT]) -> Handler[PayloadT]:
+            self.routes[event] = SocketRoute(payload_class, handler)
+            return handler
+
+        return register_handler
+
+
+def parse_payload(payload_class: type[PayloadT], data: object) -> PayloadT:
+    try:
+        return payload_class.model_validate(data)
+    except ValidationError as error:
+        raise InvalidInputError(error.errors()) from None
+
+
+def serve_sockets(runtime: Runtime, router: SocketRouter, list_rooms: RoomLister) -> None:
+    """A socket joins the rooms of its user and session, and those that `list_rooms` returns."""
+    server = runtime.realtime.server
+
+    async def handle_connect(socket_id: str, environ: object, auth: object = None) -> None:
+        try:
+            token = parse_payload(Handshake, auth or {}).token
+            async with runtime.open_context() as context:
+                auth_session = await authenticate_token(context, token)
+                rooms = await list_rooms(context, auth_session.user)
+        except Exception as error:
+            body = convert_to_api_error(error).body
+            raise SocketRefusedError(body.code, body.model_dump()) from None
+        await server.save_session(socket_id, {"token": token})
+        for room in [
+            get_user_room(auth_session.user_id),
+            get_session_room(auth_session.id),
+            *rooms,
+        ]:
+            await server.enter_room(socket_id, room)
+
+    async def handle_event(
+        route: SocketRoute, socket_id: str, data: object = None
+    ) -> dict[str, object]:
+        try:
+            token = (await server.get_session(socket_id))["token"]
+            async with runtime.open_context() as context:
+                auth_session = await authenticate_token(context, token)
+                payload = parse_payload(route.payload_class, data)
+                result = await route.handler(context, auth_session.user, payload)
+        except Exception as error:
+            return {"error": convert_to_api_error(error).body.model_dump()}
+        return {"data": result.model_dump(mode="json") if result else None}
+
+    server.on("connect", handle_connect)
+    for event, route in router.routes.items():
+        server.on(event, partial(handle_event, route))

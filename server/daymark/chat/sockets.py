@@ -1,0 +1,3 @@
+from daymark.accounts.sockets import SocketRouter
+
+socket_router = SocketRouter()

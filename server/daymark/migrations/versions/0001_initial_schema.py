@@ -1,0 +1,233 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+    op.create_table(
+        "one_time_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("wrong_attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_one_time_codes")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "language", sa.Enum("en", name="language", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "workplaces",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("invite_code", sa.Text(), nullable=False),
+        sa.Column("invite_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retention_days", sa.Integer(), nullable=False),
+        sa.Column("night_start", sa.Time(), nullable=False),
+        sa.Column("night_end", sa.Time(), nullable=False),
+        sa.Column("overtime_threshold_minutes", sa.Integer(), nullable=False),
+        sa.Column("week_start_day", sa.Integer(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workplaces")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_workplaces_invite_code")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("code_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "closed_months",
+        sa.Column("workplace_id", sa.Uuid(), nullable=False),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("night_start", sa.Time(), nullable=False),
+        sa.Column("night_end", sa.Time(), nullable=False),
+        sa.Column("overtime_threshold_minutes", sa.Integer(), nullable=False),
+        sa.Column("week_start_day", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workplace_id"],
+            ["workplaces.id"],
+            name=op.f("fk_closed_months_workplace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workplace_id", "first_day", name=op.f("pk_closed_months")),
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("workplace_id", sa.Uuid(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("worker", "admin", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("is_creator", sa.Boolean(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deactivated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workplace_id"],
+            ["workplaces.id"],
+            name=op.f("fk_memberships_workplace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint(
+            "user_id", "workplace_id", name=op.f("uq_memberships_user_id_workplace_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_memberships_workplace_id"), "memberships", ["workplace_id"], unique=False
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("workplace_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "member_joined",
+                "member_left",
+                "member_deactivated",
+                "member_reactivated",
+                "role_changed",
+                "rate_set",
+                "rate_removed",
+                "correction_requested",
+                "correction_withdrawn",
+                "correction_approved",
+                "correction_rejected",
+                "contract_sent",
+                "contract_withdrawn",
+                "contract_signed",
+                "month_closed",
+                "month_reopened",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("before", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("after", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"],
+            ["memberships.id"],
+            name=op.f("fk_audit_entries_actor_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"],
+            ["memberships.id"],
+            name=op.f("fk_audit_entries_subject_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workplace_id"],
+            ["workplaces.id"],
+            name=op.f("fk_audit_entries_workplace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_workplace_id"), "audit_entries", ["workplace_id"], unique=False
+    )
+    op.create_table(
+        "devices",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_devices")),
+    )
+    op.create_index(op.f("ix_devices_session_id"), "devices", ["session_id"], unique=False)
+    op.create_table(
+        "hourly_rates",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("effective_date", sa.Date(), nullable=False),
+        sa.Column("hourly_rate", sa.Integer(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("admin", "contract", name="ratesource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_hourly_rates_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("membership_id", "effective_date", name=op.f("pk_hourly_rates")),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("hourly_rates")
+    op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
+    op.drop_table("devices")
+    op.drop_index(op.f("ix_audit_entries_workplace_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_subject_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
+    op.drop_index(op.f("ix_memberships_workplace_id"), table_name="memberships")
+    op.drop_table("memberships")
+    op.drop_table("closed_months")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("workplaces")
+    op.drop_table("users")
+    op.drop_table("rate_limit_counters")
+    op.drop_table("one_time_codes")

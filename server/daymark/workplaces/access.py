@@ -1,0 +1,102 @@
+"""Who may see and do what in a workplace. An object that the caller may not see is a 404."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+
+from daymark.accounts.models import User
+from daymark.core.context import Context
+from daymark.core.errors import ForbiddenError, NotFoundError, RuleViolationError
+from daymark.workplaces.errors import WorkplaceErrorCode
+from daymark.workplaces.models import Membership, Role
+
+
+@dataclass(frozen=True)
+class MemberAccess:
+    """`caller` is `subject` itself or an active admin of its workplace."""
+
+    caller: Membership
+    subject: Membership
+
+
+async def find_membership(context: Context, user: User, workplace_id: UUID) -> Membership | None:
+    return await context.session.scalar(
+        select(Membership).where(
+            Membership.user_id == user.id, Membership.workplace_id == workplace_id
+        )
+    )
+
+
+async def get_own_membership(context: Context, user: User, workplace_id: UUID | None) -> Membership:
+    """Return the user's membership, active or not. One membership needs no `workplace_id`."""
+    query = select(Membership).where(Membership.user_id == user.id)
+    if workplace_id is not None:
+        query = query.where(Membership.workplace_id == workplace_id)
+    memberships = (await context.session.scalars(query)).all()
+    if not memberships:
+        raise NotFoundError("workplace", workplace_id or f"of user {user.id}")
+    if len(memberships) > 1:
+        raise RuleViolationError(
+            WorkplaceErrorCode.WORKPLACE_REQUIRED,
+            f"workplaceId is required because the caller has {len(memberships)} memberships",
+            field="workplaceId",
+        )
+    return memberships[0]
+
+
+async def find_member_access(
+    context: Context, user: User, membership_id: UUID
+) -> MemberAccess | None:
+    """Return None unless `user` may see the private records of the membership."""
+    subject = await context.session.get(Membership, membership_id)
+    if subject is None:
+        return None
+    if subject.user_id == user.id:
+        return MemberAccess(caller=subject, subject=subject)
+    caller = await find_membership(context, user, subject.workplace_id)
+    return MemberAccess(caller, subject) if caller and caller.is_active_admin else None
+
+
+async def get_member_access(context: Context, user: User, membership_id: UUID) -> MemberAccess:
+    access = await find_member_access(context, user, membership_id)
+    if access is None:
+        raise NotFoundError("membership", membership_id)
+    return access
+
+
+def require_active(membership: Membership) -> None:
+    if not membership.is_active:
+        raise ForbiddenError(
+            WorkplaceErrorCode.MEMBERSHIP_INACTIVE, f"membership {membership.id} is deactivated"
+        )
+
+
+def require_admin(membership: Membership) -> None:
+    if not membership.is_active_admin:
+        raise ForbiddenError(
+            WorkplaceErrorCode.ADMIN_REQUIRED, f"membership {membership.id} is not an active admin"
+        )
+
+
+async def list_active_admins(context: Context, workplace_id: UUID) -> list[Membership]:
+    admins = await context.session.scalars(
+        select(Membership).where(
+            Membership.workplace_id == workplace_id,
+            Membership.role == Role.ADMIN,
+            Membership.deactivated_at.is_(None),
+        )
+    )
+    return list(admins)
+
+
+async def require_deciding_admin(context: Context, access: MemberAccess) -> None:
+    """An admin decides their own corrections, rate and contract only as the sole admin."""
+    require_admin(access.caller)
+    if access.caller.id != access.subject.id:
+        return
+    if len(await list_active_admins(context, access.caller.workplace_id)) > 1:
+        raise ForbiddenError(
+            WorkplaceErrorCode.OTHER_ADMIN_REQUIRED,
+            f"a decision about membership {access.subject.id} must be made by another admin",
+        )

@@ -1,0 +1,60 @@
+"""The caller's membership in the workplace that the `workplaceId` query parameter names."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Query
+
+from daymark.accounts.dependencies import CurrentUser
+from daymark.core.context import RequestContext
+from daymark.core.errors import NotFoundError
+from daymark.workplaces import access
+from daymark.workplaces.access import MemberAccess
+from daymark.workplaces.models import Membership
+
+WorkplaceIdQuery = Annotated[UUID | None, Query(alias="workplaceId")]
+
+
+async def get_current_member(
+    context: RequestContext, user: CurrentUser, workplace_id: WorkplaceIdQuery = None
+) -> Membership:
+    return await access.get_own_membership(context, user, workplace_id)
+
+
+CurrentMember = Annotated[Membership, Depends(get_current_member)]
+"""An active or former member."""
+
+
+async def get_active_member(member: CurrentMember) -> Membership:
+    access.require_active(member)
+    return member
+
+
+ActiveMember = Annotated[Membership, Depends(get_active_member)]
+
+
+async def get_admin(member: CurrentMember) -> Membership:
+    access.require_admin(member)
+    return member
+
+
+Admin = Annotated[Membership, Depends(get_admin)]
+
+
+async def resolve_member_access(
+    context: RequestContext,
+    user: CurrentUser,
+    workplace_id: WorkplaceIdQuery = None,
+    membership_id: Annotated[UUID | None, Query(alias="membershipId")] = None,
+) -> MemberAccess:
+    if membership_id is None:
+        member = await access.get_own_membership(context, user, workplace_id)
+        return MemberAccess(caller=member, subject=member)
+    member_access = await access.get_member_access(context, user, membership_id)
+    if workplace_id not in (None, member_access.subject.workplace_id):
+        raise NotFoundError("membership", membership_id)
+    return member_access
+
+
+QueriedMember = Annotated[MemberAccess, Depends(resolve_member_access)]
+"""The member that the `membershipId` query parameter names; by default the caller."""

@@ -1,0 +1,6 @@
+from daymark.core.context import Context
+from dev.demo.workplaces import Demo
+
+
+async def load_corrections(context: Context, demo: Demo) -> None:
+    pass
