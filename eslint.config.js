@@ -5,16 +5,14 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const TEST_FILES = ["**/*.test.{ts,tsx}", "**/*.spec.ts"];
 
 // Metro does no tree shaking, so importing a package's index bundles all of it.
-const WHOLE_PACKAGE_IMPORTS = [
-  "date-fns",
-  "date-fns/locale",
-  "iconsax-react-nativejs",
-  "@expo-google-fonts/inter",
-].map((name) => ({
-  name,
-  allowTypeImports: true,
-  message: "Import each function, icon or font from its own module.",
-}));
+// Icon imports are not listed, because babel.config.js splits them.
+const WHOLE_PACKAGE_IMPORTS = ["date-fns", "date-fns/locale", "@expo-google-fonts/inter"].map(
+  (name) => ({
+    name,
+    allowTypeImports: true,
+    message: "Import each function or font from its own module.",
+  }),
+);
 
 const DEV_IMPORTS = {
   regex: "^(\\.{1,2}/)+(dev|e2e)(/|$)",
