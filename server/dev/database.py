@@ -22,16 +22,21 @@ def get_database_name(database_url: str) -> str:
     return make_url(database_url).database or ""
 
 
-def connect_to_cluster(database_url: str) -> psycopg.Connection:
+@contextmanager
+def connect_to_cluster(database_url: str) -> Iterator[psycopg.Connection]:
+    """Connect to the maintenance database, or exit with instructions."""
     try:
-        return psycopg.connect(database_url, dbname="postgres", autocommit=True, connect_timeout=5)
-    except psycopg.OperationalError as error:
+        with psycopg.connect(
+            database_url, dbname="postgres", autocommit=True, connect_timeout=5
+        ) as connection:
+            yield connection
+    except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error:
         raise SystemExit(
-            f"Cannot connect to PostgreSQL at {make_url(database_url)}:\n"
+            f"Cannot use PostgreSQL at {make_url(database_url)}:\n"
             f"  {str(error).splitlines()[0]}\n"
             "- If it is not running, install and start it: `brew services start postgresql` "
             "or `sudo service postgresql start`.\n"
-            "- If it refuses the login, set DATABASE_URL to a role that may create databases:\n"
+            "- Otherwise, set DATABASE_URL to a role that may create databases:\n"
             "  sudo -u postgres createuser --createdb --pwprompt daymark\n"
             "  export DATABASE_URL=postgresql://daymark:PASSWORD@localhost/daymark_dev"
         ) from None
@@ -42,7 +47,8 @@ def create_database(database_url: str) -> None:
     name = get_database_name(database_url)
     with connect_to_cluster(database_url) as connection:
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+            statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+            connection.execute(statement.format(sql.Identifier(name)))
     migrate_database(database_url)
 
 

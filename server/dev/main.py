@@ -16,6 +16,7 @@ from dev.database import create_database, get_database_url
 from dev.demo import load_demo_data
 from dev.drop_database import delete_stored_data
 from dev.fakes import FakeEmailSender, FakePushSender, FakeRunningClock
+from dev.logins import DEMO_LOGINS
 from dev.routes import create_dev_router
 from dev.settings import create_dev_settings, get_media_directory
 
@@ -58,6 +59,9 @@ def run_dev_server() -> None:
     clock.set(arguments.now)
     if not arguments.no_demo:
         asyncio.run(load_demo_data(settings, clock.now()))
+        print("Test logins:")
+        for login in DEMO_LOGINS:
+            print(f"  {login.email:<18} {login.password}  {login.description}", flush=True)
     app = create_dev_app(settings, clock)
     uvicorn.run(app, host=arguments.host, port=arguments.port, log_level="warning")
 

@@ -13,7 +13,7 @@ from daymark.core.schemas import Schema, Text, TypedCode
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 # Passwords are not trimmed. NFC lets two keyboards produce the same bytes.
 Password = Annotated[
-    str, Field(min_length=1, max_length=128), AfterValidator(partial(unicodedata.normalize, "NFC"))
+    str, Field(max_length=128), AfterValidator(partial(unicodedata.normalize, "NFC"))
 ]
 
 
