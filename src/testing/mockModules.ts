@@ -10,3 +10,18 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+
+// Tests control the network and the socket through FakeNetwork and FakeSocket.
+jest.mock("expo-network", () => jest.requireActual("./FakeNetwork").fakeNetwork);
+jest.mock("socket.io-client", () => ({
+  io: (_url: string, options: { auth: { token: string } }) =>
+    new (jest.requireActual("./FakeSocket").FakeSocket)(options.auth.token),
+}));
+
+// A throttled write would land in the next test's storage.
+jest.mock("@tanstack/query-async-storage-persister", () => ({
+  createAsyncStoragePersister: (options: object) =>
+    jest
+      .requireActual("@tanstack/query-async-storage-persister")
+      .createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+}));

@@ -1,9 +1,10 @@
+/** Tab labels, by route name. */
 export const navigation = {
-  home: "Home",
-  records: "Records",
-  messages: "Messages",
-  files: "Files",
-  workers: "Workers",
-  payroll: "Payroll",
-  settings: "Settings",
+  Home: "Home",
+  Records: "Records",
+  Messages: "Messages",
+  Files: "Files",
+  Workers: "Workers",
+  Payroll: "Payroll",
+  Settings: "Settings",
 } as const;

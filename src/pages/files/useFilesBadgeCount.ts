@@ -1,0 +1,3 @@
+export function useFilesBadgeCount(): number {
+  return 0;
+}

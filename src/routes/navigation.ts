@@ -1,0 +1,55 @@
+import { CommonActions, createNavigationContainerRef } from "@react-navigation/native";
+import { useEffect } from "react";
+import { createStore, useStore } from "zustand";
+
+import { useOptionalAccount } from "../services/session/AccountProvider";
+import { useSessionState } from "../services/session/SessionProvider";
+
+type ParamList = ReactNavigation.RootParamList;
+
+/** A root-stack screen with its params. */
+export type Destination = {
+  [Name in keyof ParamList]: undefined extends ParamList[Name]
+    ? { name: Name; params?: ParamList[Name] }
+    : { name: Name; params: ParamList[Name] };
+}[keyof ParamList];
+
+interface NavigationRequest {
+  destination: Destination;
+  workplaceId: string | undefined;
+}
+
+export const navigationRef = createNavigationContainerRef<ParamList>();
+
+const requestStore = createStore<NavigationRequest | null>(() => null);
+
+/**
+ * Opens `destination` from outside a screen, after switching to `workplaceId` if one is given. The
+ * request waits for the signed-in navigator, so it also works during a cold start.
+ */
+export function openScreen(destination: Destination, workplaceId?: string): void {
+  requestStore.setState({ destination, workplaceId }, true);
+}
+
+/** Carries out `openScreen` requests. Call it in the parent of the navigation container. */
+export function useNavigationRequests(): void {
+  const request = useStore(requestStore);
+  const account = useOptionalAccount();
+  const { selectWorkplace } = useSessionState();
+
+  useEffect(() => {
+    if (!request || !account?.user.displayName) return;
+    const { destination, workplaceId } = request;
+
+    if (workplaceId === undefined || workplaceId === account.membership?.workplace.id) {
+      requestStore.setState(null, true);
+      // `pop` returns to the existing tabs instead of pushing a second copy of them.
+      const options = { pop: destination.name === "Tabs" };
+      navigationRef.dispatch(CommonActions.navigate(destination.name, destination.params, options));
+    } else if (account.memberships.some(({ workplace }) => workplace.id === workplaceId)) {
+      selectWorkplace(workplaceId);
+    } else {
+      requestStore.setState(null, true);
+    }
+  }, [request, account, selectWorkplace]);
+}
