@@ -25,3 +25,8 @@ jest.mock("@tanstack/query-async-storage-persister", () => ({
       .requireActual("@tanstack/query-async-storage-persister")
       .createAsyncStoragePersister({ ...options, throttleTime: 0 }),
 }));
+
+jest.mock("react-native/Libraries/Modal/Modal", () => ({
+  __esModule: true,
+  default: jest.requireActual("./FakeModal").FakeModal,
+}));

@@ -27,7 +27,8 @@ export const common = {
   nextMonth: "Next month",
   today: "Today",
   yesterday: "Yesterday",
-  tomorrow: "Tomorrow",
+  dateAndTime: "{{date}}, {{time}}",
+  weekdayAndTime: "{{date}} {{time}}",
   relativeDays: {
     today: "today",
     yesterday: "yesterday",

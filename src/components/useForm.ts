@@ -1,0 +1,83 @@
+import { getIn, useFormik, type FormikHelpers, type FormikProps, type FormikValues } from "formik";
+import { useRef, useState } from "react";
+import type { Schema } from "yup";
+
+import { getErrorMessage, getFieldErrors } from "../api/errors";
+import { playHaptic } from "./haptics";
+
+interface FormOptions<Values> {
+  initialValues: Values;
+  /** A yup schema whose messages are the user's text. */
+  validationSchema?: Schema;
+  /** A rejection is shown under the fields that it names, or else by `FormError`. */
+  onSubmit: (values: Values, helpers: FormikHelpers<Values>) => unknown;
+  /** Maps a request field to the form field that shows its error, where their names differ. */
+  serverFieldNames?: Record<string, keyof Values & string>;
+}
+
+export interface Form<Values> extends FormikProps<Values> {
+  /** Validates and submits, unless a submission is in progress. */
+  submit: () => void;
+  /** The text of a failed submission that belongs to no field. */
+  submitError: string | null;
+  /** The error to show under the field `name`, which can be a path such as "terms.0". */
+  getFieldError: (name: string) => string | undefined;
+}
+
+interface SubmitFailure {
+  message: string | null;
+  /** A server error is shown until its field no longer has the refused value. */
+  fields: Record<string, { message: string; refusedValue: unknown }>;
+}
+
+const NO_FAILURE: SubmitFailure = { message: null, fields: {} };
+
+/** Formik with the app's handling of server errors. Input survives a failed submission. */
+export function useForm<Values extends FormikValues>({
+  onSubmit,
+  serverFieldNames = {},
+  ...config
+}: FormOptions<Values>): Form<Values> {
+  const [failure, setFailure] = useState(NO_FAILURE);
+  const isSubmitPending = useRef(false);
+
+  function createFailure(error: unknown, values: Values): SubmitFailure {
+    const fields: SubmitFailure["fields"] = {};
+    for (const [serverName, message] of Object.entries(getFieldErrors(error))) {
+      const name = serverFieldNames[serverName] ?? serverName;
+      const refusedValue: unknown = getIn(values, name);
+      if (refusedValue !== undefined) fields[name] = { message, refusedValue };
+    }
+    return { fields, message: Object.keys(fields).length > 0 ? null : getErrorMessage(error) };
+  }
+
+  const formik = useFormik<Values>({
+    ...config,
+    onSubmit: async (values, helpers) => {
+      try {
+        await onSubmit(values, helpers);
+      } catch (error) {
+        playHaptic("error");
+        setFailure(createFailure(error, values));
+      }
+    },
+  });
+
+  function submit(): void {
+    if (isSubmitPending.current) return;
+    isSubmitPending.current = true;
+    setFailure(NO_FAILURE);
+    void formik.submitForm().finally(() => {
+      isSubmitPending.current = false;
+    });
+  }
+
+  function getFieldError(name: string): string | undefined {
+    const { value, error, touched } = formik.getFieldMeta(name);
+    if (typeof error === "string" && (touched || formik.submitCount > 0)) return error;
+    const serverError = failure.fields[name];
+    return serverError?.refusedValue === value ? serverError?.message : undefined;
+  }
+
+  return { ...formik, submit, submitError: failure.message, getFieldError };
+}

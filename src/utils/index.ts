@@ -1,0 +1,8 @@
+export * from "./calendar";
+export * from "./dateFormat";
+export * from "./duration";
+export { getFirstWeekday, getLocale } from "./locale";
+export * from "./money";
+export * from "./number";
+export * from "./text";
+export * from "./timestamp";
