@@ -55,7 +55,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     @asynccontextmanager
     async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
         yield
-        await runtime.engine.dispose()
+        await runtime.close()
 
     app = FastAPI(
         title="Daymark",

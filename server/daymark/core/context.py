@@ -1,5 +1,6 @@
 """What a service function runs in: one transaction and the effects that follow its commit."""
 
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
 from contextlib import asynccontextmanager
@@ -17,6 +18,15 @@ from daymark.core.settings import Settings
 
 logger = logging.getLogger(__name__)
 
+Effect = Callable[[], Awaitable[None]]
+
+
+async def run_effect(effect: Effect) -> None:
+    try:
+        await effect()
+    except Exception:
+        logger.exception("effect failed after commit")
+
 
 class Runtime:
     """The resources that live as long as the process."""
@@ -27,6 +37,17 @@ class Runtime:
         self.engine = create_database_engine(settings.database_url)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         self.realtime = Realtime(settings.redis_url)
+        self._background_tasks: set[asyncio.Task[None]] = set()
+
+    async def start_background_task(self, effect: Effect) -> None:
+        task = asyncio.create_task(run_effect(effect))
+        self._background_tasks.add(task)
+        task.add_done_callback(self._background_tasks.discard)
+
+    async def close(self) -> None:
+        """Wait for the background tasks, then close the database connections."""
+        await asyncio.gather(*self._background_tasks)
+        await self.engine.dispose()
 
     @asynccontextmanager
     async def open_context(self) -> AsyncIterator["Context"]:
@@ -46,11 +67,16 @@ class Context:
         self.adapters = runtime.adapters
         self.now = runtime.adapters.clock.now()
         self._realtime = runtime.realtime
-        self._effects: list[Callable[[], Awaitable[None]]] = []
+        self._start_background_task = runtime.start_background_task
+        self._effects: list[Effect] = []
 
-    def run_after_commit(self, effect: Callable[[], Awaitable[None]]) -> None:
+    def run_after_commit(self, effect: Effect) -> None:
         """Schedule `effect`. Its failure is logged and does not fail the committed request."""
         self._effects.append(effect)
+
+    def run_in_background(self, effect: Effect) -> None:
+        """Start `effect` after the commit without waiting for it. It must not use `session`."""
+        self.run_after_commit(partial(self._start_background_task, effect))
 
     def publish(self, rooms: Sequence[str], event: str, payload: Schema) -> None:
         self.run_after_commit(partial(self._realtime.publish, rooms, event, payload))
@@ -67,10 +93,7 @@ class Context:
         await self.session.commit()
         effects, self._effects = self._effects, []
         for effect in effects:
-            try:
-                await effect()
-            except Exception:
-                logger.exception("effect failed after commit")
+            await run_effect(effect)
 
 
 async def open_request_context(request: Request) -> AsyncIterator[Context]:

@@ -41,4 +41,4 @@ async def load_demo_data(settings: Settings, now: datetime) -> None:
             for load_feature in FEATURE_LOADERS:
                 context.now = demo.now
                 await load_feature(context, demo)
-    await runtime.engine.dispose()
+    await runtime.close()
