@@ -213,9 +213,165 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("membership_id", "effective_date", name=op.f("pk_hourly_rates")),
     )
+    op.create_table(
+        "rejected_taps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("in", "out", name="eventtype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("server_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("effective_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "conflict_reason",
+            sa.Enum(
+                "membership_inactive",
+                "account_locked",
+                "delay_exceeded",
+                "month_closed",
+                "out_of_order",
+                "type_mismatch",
+                "shift_overlap",
+                name="conflictreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_rejected_taps_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolved_by"],
+            ["memberships.id"],
+            name=op.f("fk_rejected_taps_resolved_by"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rejected_taps")),
+        sa.UniqueConstraint(
+            "membership_id",
+            "idempotency_key",
+            name=op.f("uq_rejected_taps_membership_id_idempotency_key"),
+        ),
+    )
+    op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_recorded_offline", sa.Boolean(), nullable=False),
+        sa.Column("is_flagged", sa.Boolean(), nullable=False),
+        sa.Column("corrected_by", sa.Uuid(), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        postgresql.ExcludeConstraint(
+            (sa.column("membership_id"), "="),
+            (sa.text("tstzrange(started_at, ended_at)"), "&&"),
+            where=sa.text("voided_at IS NULL"),
+            using="gist",
+            name="ex_shifts_no_overlap",
+        ),
+        sa.CheckConstraint("ended_at > started_at", name=op.f("ck_shifts_ends_after_start")),
+        sa.ForeignKeyConstraint(
+            ["corrected_by"],
+            ["memberships.id"],
+            name=op.f("fk_shifts_corrected_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_shifts_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        op.f("ix_shifts_membership_id_started_at"),
+        "shifts",
+        ["membership_id", "started_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_shifts_unsettled",
+        "shifts",
+        ["membership_id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL OR is_flagged"),
+    )
+    op.create_table(
+        "attendance_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("in", "out", name="eventtype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("tap", "correction", name="eventsource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("server_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("effective_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_time", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_attendance_events_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id"],
+            ["shifts.id"],
+            name=op.f("fk_attendance_events_shift_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_events")),
+        sa.UniqueConstraint(
+            "membership_id",
+            "idempotency_key",
+            name=op.f("uq_attendance_events_membership_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_attendance_events_membership_id_source_effective_time"),
+        "attendance_events",
+        ["membership_id", "source", "effective_time"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_attendance_events_shift_id"), "attendance_events", ["shift_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_attendance_events_shift_id"), table_name="attendance_events")
+    op.drop_index(
+        op.f("ix_attendance_events_membership_id_source_effective_time"),
+        table_name="attendance_events",
+    )
+    op.drop_table("attendance_events")
+    op.drop_index(
+        "ix_shifts_unsettled",
+        table_name="shifts",
+        postgresql_where=sa.text("ended_at IS NULL OR is_flagged"),
+    )
+    op.drop_index(op.f("ix_shifts_membership_id_started_at"), table_name="shifts")
+    op.drop_table("shifts")
+    op.drop_table("rejected_taps")
     op.drop_table("hourly_rates")
     op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
     op.drop_table("devices")

@@ -1,0 +1,45 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from daymark.accounts.models import User
+from daymark.attendance.changes import publish_attendance_change
+from daymark.attendance.models import RejectedTap
+from daymark.attendance.queries import IS_CONFLICT
+from daymark.attendance.responses import build_conflict_response
+from daymark.attendance.schemas import TapConflictResponse
+from daymark.core.context import Context
+from daymark.core.errors import NotFoundError
+from daymark.workplaces.access import MemberAccess, find_member_access
+from daymark.workplaces.models import Membership
+
+
+async def list_conflicts(
+    context: Context, member: Membership, condition: ColumnElement[bool]
+) -> list[TapConflictResponse]:
+    conflicts = await context.session.scalars(
+        select(RejectedTap)
+        .where(RejectedTap.membership_id == member.id, IS_CONFLICT, condition)
+        .order_by(RejectedTap.effective_time)
+    )
+    return [build_conflict_response(conflict, member.workplace) for conflict in conflicts]
+
+
+async def get_conflict(
+    context: Context, user: User, conflict_id: UUID
+) -> tuple[RejectedTap, MemberAccess]:
+    """Return the conflict if `user` is its worker or an admin of its workplace."""
+    conflict = await context.session.scalar(
+        select(RejectedTap).where(RejectedTap.id == conflict_id, IS_CONFLICT)
+    )
+    if conflict and (access := await find_member_access(context, user, conflict.membership_id)):
+        return conflict, access
+    raise NotFoundError("conflict", conflict_id)
+
+
+def resolve_conflict(context: Context, conflict: RejectedTap, access: MemberAccess) -> None:
+    """Take the conflict off the unresolved lists. It stays in the history of its day."""
+    if conflict.resolved_at is None:
+        conflict.resolved_at = context.now
+        conflict.resolved_by = access.caller.id
+        publish_attendance_change(context, access.subject)

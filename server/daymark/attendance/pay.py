@@ -1,0 +1,33 @@
+"""The one calculation of time and pay. Records, payroll and the exports all use it."""
+
+from collections import Counter
+from collections.abc import Iterable, Mapping, Sequence
+from datetime import date
+
+from daymark.attendance.models import Shift
+from daymark.workplaces.models import HourlyRate, Workplace
+from daymark.workplaces.rates import get_rate_on
+
+MINUTES_PER_HOUR = 60
+
+
+def sum_minutes_by_day(shifts: Iterable[Shift], workplace: Workplace) -> Counter[date]:
+    """Return the minutes of the ended, unvoided `shifts` by the day on which each started."""
+    minutes_by_day: Counter[date] = Counter()
+    for shift in shifts:
+        minutes = shift.minutes
+        if minutes is not None and shift.voided_at is None:
+            minutes_by_day[workplace.get_local_date(shift.started_at)] += minutes
+    return minutes_by_day
+
+
+def calculate_estimated_pay(
+    minutes_by_day: Mapping[date, int], rates: Sequence[HourlyRate]
+) -> int | None:
+    """Return one member's pay in minor units, rounded half up once, or None without `rates`."""
+    if not rates:
+        return None
+    rate_minutes = sum(
+        minutes * (get_rate_on(rates, day) or 0) for day, minutes in minutes_by_day.items()
+    )
+    return (rate_minutes + MINUTES_PER_HOUR // 2) // MINUTES_PER_HOUR
