@@ -3,7 +3,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Query
+from fastapi import Depends, Path, Query
 
 from daymark.accounts.dependencies import CurrentUser
 from daymark.core.context import RequestContext
@@ -13,6 +13,7 @@ from daymark.workplaces.access import MemberAccess
 from daymark.workplaces.models import Membership
 
 WorkplaceIdQuery = Annotated[UUID | None, Query(alias="workplaceId")]
+MembershipIdQuery = Annotated[UUID | None, Query(alias="membershipId")]
 
 
 async def get_current_member(
@@ -45,7 +46,7 @@ async def resolve_member_access(
     context: RequestContext,
     user: CurrentUser,
     workplace_id: WorkplaceIdQuery = None,
-    membership_id: Annotated[UUID | None, Query(alias="membershipId")] = None,
+    membership_id: MembershipIdQuery = None,
 ) -> MemberAccess:
     if membership_id is None:
         member = await access.get_own_membership(context, user, workplace_id)
@@ -58,3 +59,15 @@ async def resolve_member_access(
 
 QueriedMember = Annotated[MemberAccess, Depends(resolve_member_access)]
 """The member that the `membershipId` query parameter names; by default the caller."""
+
+
+async def get_path_member_access(
+    context: RequestContext,
+    user: CurrentUser,
+    membership_id: Annotated[UUID, Path(alias="membershipId")],
+) -> MemberAccess:
+    return await access.get_member_access(context, user, membership_id)
+
+
+PathMember = Annotated[MemberAccess, Depends(get_path_member_access)]
+"""The member that the `membershipId` path parameter names."""

@@ -9,6 +9,7 @@ from daymark.core.errors import RuleViolationError
 from daymark.core.rate_limits import RateLimit, count_attempt
 from daymark.workplaces.errors import WorkplaceErrorCode
 from daymark.workplaces.models import Workplace
+from daymark.workplaces.rooms import get_admin_room
 
 # Omits 0, O, 1 and I, which look alike.
 INVITE_CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
@@ -24,6 +25,12 @@ async def assign_invite_code(context: Context, workplace: Workplace) -> None:
             break
     workplace.invite_code = code
     workplace.invite_expires_at = context.now + INVITE_LIFETIME
+
+
+async def regenerate_invite_code(context: Context, workplace: Workplace) -> None:
+    """Replace the code. The previous one is unknown from now on."""
+    await assign_invite_code(context, workplace)
+    context.publish_change([get_admin_room(workplace.id)], "me")
 
 
 async def get_inviting_workplace(context: Context, user: User, invite_code: str) -> Workplace:

@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from daymark.core.database import Model, PrimaryKey
@@ -121,17 +121,17 @@ class AuditAction(StrEnum):
     CONTRACT_SIGNED = auto()
     MONTH_CLOSED = auto()
     MONTH_REOPENED = auto()
+    SETTINGS_CHANGED = auto()
 
 
 class AuditEntry(Model):
     """Entries are never updated. They are deleted only with the membership they are about."""
 
     __tablename__ = "audit_entries"
+    __table_args__ = (Index(None, "workplace_id", "created_at", "id"),)
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    workplace_id: Mapped[UUID] = mapped_column(
-        ForeignKey("workplaces.id", ondelete="CASCADE"), index=True
-    )
+    workplace_id: Mapped[UUID] = mapped_column(ForeignKey("workplaces.id", ondelete="CASCADE"))
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id", ondelete="SET NULL"))
     # Null for an entry about the whole workplace.
     subject_id: Mapped[UUID | None] = mapped_column(

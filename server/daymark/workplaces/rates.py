@@ -6,8 +6,10 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, any_, literal, select
 
 from daymark.core.context import Context
+from daymark.core.errors import ConflictError, NotFoundError
 from daymark.workplaces.audit import record_audit_entry
 from daymark.workplaces.closed_months import MonthClosedError, get_first_open_day
+from daymark.workplaces.errors import WorkplaceErrorCode
 from daymark.workplaces.locks import lock_membership
 from daymark.workplaces.models import AuditAction, HourlyRate, Membership, RateSource
 from daymark.workplaces.rooms import list_member_rooms
@@ -40,6 +42,30 @@ async def list_rates(context: Context, membership: Membership) -> list[HourlyRat
     return (await load_rates(context, [membership.id]))[membership.id]
 
 
+async def preserve_closed_months(context: Context, subject: Membership) -> None:
+    """Store the rate that priced the member's closed months, if it is only implied.
+
+    The first rate also covers earlier days, so replacing, preceding or removing it would
+    reprice a month that was closed before its effective date.
+    """
+    first_open_day = await get_first_open_day(context, subject.workplace_id)
+    join_date = subject.workplace.get_local_date(subject.joined_at)
+    rates = await list_rates(context, subject)
+    if rates and join_date < first_open_day <= rates[0].effective_date:
+        context.session.add(
+            HourlyRate(
+                membership_id=subject.id,
+                effective_date=join_date,
+                hourly_rate=rates[0].hourly_rate,
+                source=RateSource.ADMIN,
+            )
+        )
+
+
+def publish_rate_change(context: Context, subject: Membership) -> None:
+    context.publish_change(list_member_rooms(subject), "me", "memberships", "attendance", "payroll")
+
+
 async def set_rate(
     context: Context,
     *,
@@ -54,6 +80,7 @@ async def set_rate(
     first_open_day = await get_first_open_day(context, subject.workplace_id)
     if effective_date < first_open_day:
         raise MonthClosedError(first_open_day - timedelta(days=1), field="effectiveDate")
+    await preserve_closed_months(context, subject)
     previous_rate = get_rate_on(await list_rates(context, subject), effective_date)
     await context.session.merge(
         HourlyRate(
@@ -71,13 +98,19 @@ async def set_rate(
         before={"hourlyRate": previous_rate},
         after={"hourlyRate": hourly_rate, "effectiveDate": effective_date, "source": source},
     )
-    context.publish_change(list_member_rooms(subject), "me", "memberships", "attendance", "payroll")
+    publish_rate_change(context, subject)
 
 
 async def remove_rate(
-    context: Context, *, actor: Membership, subject: Membership, rate: HourlyRate
+    context: Context,
+    *,
+    actor: Membership,
+    subject: Membership,
+    rate: HourlyRate,
+    source: RateSource = RateSource.CONTRACT,
 ) -> None:
-    """Remove a rate that has not taken effect yet."""
+    """Remove a rate that has not taken effect yet. `source` is the cause of the removal."""
+    await preserve_closed_months(context, subject)
     await context.session.delete(rate)
     record_audit_entry(
         context,
@@ -85,4 +118,22 @@ async def remove_rate(
         actor=actor,
         subject=subject,
         before={"hourlyRate": rate.hourly_rate, "effectiveDate": rate.effective_date},
+        after={"source": source},
     )
+    publish_rate_change(context, subject)
+
+
+async def remove_future_rate(
+    context: Context, *, actor: Membership, subject: Membership, effective_date: date
+) -> None:
+    await lock_membership(context, subject)
+    rate = await context.session.get(HourlyRate, (subject.id, effective_date))
+    if rate is None:
+        raise NotFoundError("rate of", effective_date)
+    today = subject.workplace.get_local_date(context.now)
+    if effective_date <= today:
+        raise ConflictError(
+            WorkplaceErrorCode.RATE_IN_EFFECT,
+            f"effectiveDate ({effective_date}) must be after today ({today}) to remove a rate",
+        )
+    await remove_rate(context, actor=actor, subject=subject, rate=rate, source=RateSource.ADMIN)

@@ -13,10 +13,11 @@ from daymark.core.dates import get_utc_offset_minutes
 from daymark.core.i18n import Language
 from daymark.workplaces.memberships import list_user_memberships
 from daymark.workplaces.models import HourlyRate, Membership
-from daymark.workplaces.rates import get_rate_on, load_rates
+from daymark.workplaces.rates import get_rate_on, list_rates, load_rates
 from daymark.workplaces.regions import get_currency_codes, list_selectable_time_zones
 from daymark.workplaces.schemas import (
     CurrencyOption,
+    MemberDetailResponse,
     MemberResponse,
     MembershipResponse,
     MeResponse,
@@ -60,6 +61,16 @@ def build_member_response(
         hourly_rate=get_rate_on(rates, workplace.get_local_date(context.now)),
         joined_at=workplace.localize(member.joined_at),
         deactivated_at=member.deactivated_at and workplace.localize(member.deactivated_at),
+    )
+
+
+async def build_member_detail_response(
+    context: Context, member: Membership
+) -> MemberDetailResponse:
+    user = await context.session.get(User, member.user_id) if member.user_id else None
+    return MemberDetailResponse(
+        **dict(build_member_response(context, member, await list_rates(context, member))),
+        email=user.email if user else None,
     )
 
 

@@ -13,7 +13,16 @@ from daymark.core.context import Context
 from daymark.core.realtime import get_user_room
 from daymark.workplaces.models import Membership
 
-MEMBER_LIST_TAGS = ("me", "memberships", "attendance", "chat", "documents", "payroll")
+MEMBER_LIST_TAGS = (
+    "me",
+    "memberships",
+    "attendance",
+    "corrections",
+    "chat",
+    "contracts",
+    "documents",
+    "payroll",
+)
 
 
 def get_workplace_room(workplace_id: UUID) -> str:

@@ -1,93 +1,49 @@
-from typing import Annotated
+"""The feature's router, and the settings routes, which depend on attendance."""
+
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
+from sqlalchemy import exists, select
 
-from daymark.accounts.dependencies import UNLOCKED_ACCOUNT, CurrentUser, RequestLanguage
-from daymark.core.context import RequestContext
-from daymark.core.schemas import Page
-from daymark.workplaces import access, memberships, rates, responses
-from daymark.workplaces.dependencies import ActiveMember
-from daymark.workplaces.models import RateSource
-from daymark.workplaces.schemas import (
-    MemberResponse,
-    MembershipResponse,
-    RateCreation,
-    RateResponse,
-    WorkplaceCreation,
-    WorkplaceJoin,
-    WorkplaceOptionsResponse,
-)
+from daymark.attendance.models import Shift
+from daymark.core.context import Context, RequestContext
+from daymark.workplaces import audit_routes, member_routes, rate_routes, workplace_routes
+from daymark.workplaces.dependencies import Admin
+from daymark.workplaces.models import Membership
+from daymark.workplaces.responses import build_workplace_response
+from daymark.workplaces.schemas import WorkplaceSettings, WorkplaceSettingsResponse
+from daymark.workplaces.settings import update_settings
 
 router = APIRouter()
-
-MembershipIdPath = Annotated[UUID, Path(alias="membershipId")]
-
-
-@router.get("/workplaces/options", tags=["workplaces"])
-async def get_workplace_options(
-    context: RequestContext, user: CurrentUser, language: RequestLanguage
-) -> WorkplaceOptionsResponse:
-    """List the time zones and currencies to offer for a workplace."""
-    return responses.build_options_response(context, language)
+router.include_router(workplace_routes.router)
+router.include_router(member_routes.router)
+router.include_router(rate_routes.router)
+router.include_router(audit_routes.router)
 
 
-@router.post("/workplaces", status_code=201, tags=["workplaces"], dependencies=[UNLOCKED_ACCOUNT])
-async def create_workplace(
-    body: WorkplaceCreation, context: RequestContext, user: CurrentUser
-) -> MembershipResponse:
-    membership = await memberships.create_workplace(context, user, body)
-    [response] = await responses.build_membership_responses(context, user, [membership])
-    return response
-
-
-@router.post("/workplaces/join", tags=["workplaces"], dependencies=[UNLOCKED_ACCOUNT])
-async def join_workplace(
-    body: WorkplaceJoin, context: RequestContext, user: CurrentUser
-) -> MembershipResponse:
-    membership = await memberships.join_workplace(context, user, body.invite_code)
-    [response] = await responses.build_membership_responses(context, user, [membership])
-    return response
-
-
-@router.get("/memberships", tags=["memberships"])
-async def list_memberships(context: RequestContext, caller: ActiveMember) -> Page[MemberResponse]:
-    """List the members by name. Only admins see former members and other members' rates."""
-    members = await memberships.list_members(
-        context, caller.workplace_id, include_former=caller.is_active_admin
+async def has_any_shift(context: Context, workplace_id: UUID) -> bool:
+    shift_exists = exists().where(
+        Shift.membership_id == Membership.id, Membership.workplace_id == workplace_id
     )
-    items = await responses.build_member_responses(context, caller, members)
-    return Page(items=items, next_cursor=None)
+    return bool(await context.session.scalar(select(shift_exists)))
 
 
-@router.get("/memberships/{membershipId}/rates", tags=["memberships"])
-async def list_rates(
-    membership_id: MembershipIdPath, context: RequestContext, user: CurrentUser
-) -> Page[RateResponse]:
-    """List the member's rates, newest first."""
-    member_access = await access.get_member_access(context, user, membership_id)
-    history = await rates.list_rates(context, member_access.subject)
-    items = [RateResponse.model_validate(rate) for rate in reversed(history)]
-    return Page(items=items, next_cursor=None)
+@router.get("/workplaces/settings", tags=["memberships"])
+async def get_workplace_settings(
+    context: RequestContext, admin: Admin
+) -> WorkplaceSettingsResponse:
+    return WorkplaceSettingsResponse(
+        **dict(build_workplace_response(context, admin)),
+        has_shifts=await has_any_shift(context, admin.workplace_id),
+    )
 
 
-@router.post(
-    "/memberships/{membershipId}/rates",
-    status_code=204,
-    tags=["memberships"],
-    dependencies=[UNLOCKED_ACCOUNT],
-)
-async def set_rate(
-    membership_id: MembershipIdPath, body: RateCreation, context: RequestContext, user: CurrentUser
-) -> None:
-    member_access = await access.get_member_access(context, user, membership_id)
-    await access.require_deciding_admin(context, member_access)
-    today = member_access.subject.workplace.get_local_date(context.now)
-    await rates.set_rate(
-        context,
-        actor=member_access.caller,
-        subject=member_access.subject,
-        hourly_rate=body.hourly_rate,
-        effective_date=body.effective_date or today,
-        source=RateSource.ADMIN,
+@router.patch("/workplaces/settings", tags=["memberships"])
+async def update_workplace_settings(
+    body: WorkplaceSettings, context: RequestContext, admin: Admin
+) -> WorkplaceSettingsResponse:
+    has_shifts = await has_any_shift(context, admin.workplace_id)
+    await update_settings(context, admin, body, has_shifts=has_shifts)
+    return WorkplaceSettingsResponse(
+        **dict(build_workplace_response(context, admin)), has_shifts=has_shifts
     )
