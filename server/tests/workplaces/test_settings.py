@@ -1,7 +1,6 @@
-from uuid import uuid4
-
 import pytest
 
+from tests.helpers.attendance import send_tap
 from tests.helpers.clients import get_body, get_error
 from tests.helpers.workplaces import list_audit_entries
 
@@ -13,10 +12,8 @@ async def patch_settings(client, **changes):
 
 
 @pytest.fixture
-async def open_shift(worker_client, fake_clock):
-    now = fake_clock.now().isoformat()
-    tap = {"expectedType": "in", "deviceTime": now, "deviceSentTime": now}
-    await worker_client.post_json("/attendance/tap", {**tap, "idempotencyKey": str(uuid4())})
+async def open_shift(worker_client):
+    await send_tap(worker_client, "in")
 
 
 async def test_new_workplace_has_the_default_settings(admin_client):

@@ -142,6 +142,7 @@ def upgrade() -> None:
                 "contract_signed",
                 "month_closed",
                 "month_reopened",
+                "settings_changed",
                 name="auditaction",
                 native_enum=False,
                 length=40,
@@ -175,7 +176,10 @@ def upgrade() -> None:
         op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False
     )
     op.create_index(
-        op.f("ix_audit_entries_workplace_id"), "audit_entries", ["workplace_id"], unique=False
+        op.f("ix_audit_entries_workplace_id_created_at_id"),
+        "audit_entries",
+        ["workplace_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "devices",
@@ -375,7 +379,7 @@ def downgrade() -> None:
     op.drop_table("hourly_rates")
     op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
     op.drop_table("devices")
-    op.drop_index(op.f("ix_audit_entries_workplace_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_workplace_id_created_at_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_subject_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_memberships_workplace_id"), table_name="memberships")
