@@ -62,12 +62,11 @@ class Context:
     """The state of one request, socket event or job step."""
 
     def __init__(self, runtime: Runtime, session: AsyncSession) -> None:
+        self.runtime = runtime
         self.session = session
         self.settings = runtime.settings
         self.adapters = runtime.adapters
         self.now = runtime.adapters.clock.now()
-        self._realtime = runtime.realtime
-        self._start_background_task = runtime.start_background_task
         self._effects: list[Effect] = []
 
     def run_after_commit(self, effect: Effect) -> None:
@@ -76,17 +75,17 @@ class Context:
 
     def run_in_background(self, effect: Effect) -> None:
         """Start `effect` after the commit without waiting for it. It must not use `session`."""
-        self.run_after_commit(partial(self._start_background_task, effect))
+        self.run_after_commit(partial(self.runtime.start_background_task, effect))
 
     def publish(self, rooms: Sequence[str], event: str, payload: Schema) -> None:
-        self.run_after_commit(partial(self._realtime.publish, rooms, event, payload))
+        self.run_after_commit(partial(self.runtime.realtime.publish, rooms, event, payload))
 
     def publish_change(self, rooms: Sequence[str], *tags: str) -> None:
         """Tell the apps in `rooms` to refetch the routes that have one of the OpenAPI `tags`."""
         self.publish(rooms, "data:changed", DataChangedEvent(tags=list(tags)))
 
     def disconnect(self, room: str) -> None:
-        self.run_after_commit(partial(self._realtime.disconnect, room))
+        self.run_after_commit(partial(self.runtime.realtime.disconnect, room))
 
     async def commit(self) -> None:
         """Call this directly only to keep a write despite an error, or before slow work."""

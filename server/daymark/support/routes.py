@@ -1,3 +1,36 @@
+from functools import partial
+from uuid import UUID
+
 from fastapi import APIRouter
 
-router = APIRouter(tags=["support"])
+from daymark.accounts.dependencies import CurrentUser
+from daymark.core.context import RequestContext
+from daymark.core.schemas import Page
+from daymark.support import service
+from daymark.support.emails import send_inquiry_emails
+from daymark.support.schemas import InquiryCreation, InquiryResponse
+
+PAGE_SIZE = 20
+
+router = APIRouter(prefix="/inquiries", tags=["support"])
+
+
+@router.get("")
+async def list_inquiries(
+    context: RequestContext, user: CurrentUser, cursor: UUID | None = None
+) -> Page[InquiryResponse]:
+    """List the caller's inquiries, newest first."""
+    inquiries = await service.list_user_inquiries(
+        context, user, after_id=cursor, limit=PAGE_SIZE + 1
+    )
+    items = [InquiryResponse.model_validate(inquiry) for inquiry in inquiries[:PAGE_SIZE]]
+    return Page(items=items, next_cursor=str(items[-1].id) if len(inquiries) > PAGE_SIZE else None)
+
+
+@router.post("", status_code=201)
+async def create_inquiry(
+    body: InquiryCreation, context: RequestContext, user: CurrentUser
+) -> InquiryResponse:
+    inquiry = await service.create_inquiry(context, user, body)
+    context.run_after_commit(partial(send_inquiry_emails, context.runtime))
+    return InquiryResponse.model_validate(inquiry)
