@@ -105,7 +105,7 @@ class Message(Model):
     idempotency_key: Mapped[UUID]
     parent_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id", ondelete="CASCADE"))
     text: Mapped[str]
-    photo_key: Mapped[str | None]
+    photo_key: Mapped[UUID | None]
     photo_aspect_ratio: Mapped[float | None]
     sent_at: Mapped[datetime]
     deleted_by: Mapped[DeletedBy | None]

@@ -26,7 +26,7 @@ class MessageResponse(SocketPayload):
     sender_name: str | None
     parent_id: UUID | None
     text: str
-    photo_key: str | None
+    photo_key: UUID | None
     photo_aspect_ratio: float | None = Field(description="Width divided by height.")
     sent_at: datetime
     deleted_by: DeletedBy | None
@@ -104,7 +104,7 @@ class SendRequest(SocketPayload):
     thread_id: UUID
     idempotency_key: UUID
     text: Annotated[Text, Field(max_length=MAX_TEXT_LENGTH)] = ""
-    photo_key: Annotated[Text, Field(min_length=1, max_length=64)] | None = None
+    photo_key: UUID | None = None
     parent_id: UUID | None = None
 
 

@@ -6,7 +6,7 @@ from sqlalchemy import delete
 from daymark.accounts.models import User
 from daymark.chat.personal_data import erase_user_messages, list_user_messages
 from daymark.workplaces.models import Membership
-from tests.helpers.chat import list_messages
+from tests.helpers.chat import call_for_user, list_messages
 from tests.helpers.clients import get_body, get_error
 from tests.helpers.database import execute_statement
 
@@ -14,12 +14,6 @@ from tests.helpers.database import execute_statement
 @pytest.fixture
 async def message(post, worker_client, channel):
     return await post(worker_client, channel, "Wrong chat")
-
-
-async def call_for_user(runtime, service_function, client):
-    async with runtime.open_context() as context:
-        user = await context.session.get_one(User, UUID(client.user["id"]))
-        return await service_function(context, user)
 
 
 async def test_deleted_message_stays_as_a_tombstone(worker_client, channel, message):

@@ -2,11 +2,12 @@
 
 from uuid import UUID, uuid4
 
+import pytest
+
+from daymark.core.errors import ApiError
 from daymark.accounts.models import User
-from daymark.chat.read_markers import mark_read
-from daymark.chat.access import get_thread_access
-from daymark.chat.schemas import SendRequest
-from daymark.chat.sending import send_message
+from daymark.chat.schemas import ReadRequest, SendRequest
+from daymark.chat.sockets import mark_read, send_message
 
 
 async def get_channel(client):
@@ -26,16 +27,23 @@ def build_send_payload(thread, text="Hello", **fields):
     return {"threadId": thread["id"], "idempotencyKey": str(uuid4()), "text": text, **fields}
 
 
-async def post_message(runtime, client, thread, text="Hello", **fields):
-    """Store a message as `message:send` does, without a socket, and return its JSON form."""
-    request = SendRequest.model_validate(build_send_payload(thread, text, **fields))
+async def get_error_code(awaitable):
+    with pytest.raises(ApiError) as error_info:
+        await awaitable
+    return error_info.value.body.code
+
+
+async def call_for_user(runtime, service_function, client, *args):
     async with runtime.open_context() as context:
         user = await context.session.get_one(User, UUID(client.user["id"]))
-        message = await send_message(context, user, request)
-    return message.model_dump(mode="json")
+        return await service_function(context, user, *args)
+
+
+async def post_message(runtime, client, thread, text="Hello", **fields):
+    """Run the `message:send` handler without a socket, and return the message's JSON form."""
+    request = SendRequest.model_validate(build_send_payload(thread, text, **fields))
+    return (await call_for_user(runtime, send_message, client, request)).model_dump(mode="json")
 
 
 async def post_read_marker(runtime, client, thread, up_to):
-    async with runtime.open_context() as context:
-        user = await context.session.get_one(User, UUID(client.user["id"]))
-        await mark_read(context, await get_thread_access(context, user, UUID(thread["id"])), up_to)
+    await call_for_user(runtime, mark_read, client, ReadRequest(thread_id=thread["id"], up_to=up_to))
