@@ -2,9 +2,9 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, select
 from sqlalchemy import text as sql_text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from daymark.core.database import Model, PrimaryKey
 from daymark.workplaces.models import Membership
@@ -110,8 +110,10 @@ class Message(Model):
     sent_at: Mapped[datetime]
     deleted_by: Mapped[DeletedBy | None]
 
-    sender: Mapped[Membership | None] = relationship(lazy="joined")
-
-    @property
-    def sender_name(self) -> str | None:
-        return self.sender.display_name if self.sender else None
+    sender_name: Mapped[str | None] = column_property(
+        select(Membership.display_name)
+        .where(Membership.id == sender_id)
+        .correlate_except(Membership)
+        .scalar_subquery(),
+        expire_on_flush=False,
+    )

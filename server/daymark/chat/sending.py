@@ -97,7 +97,8 @@ async def insert_message(
     message = Message(
         **request.model_dump(by_alias=False),
         sequence_number=thread.last_sequence_number,
-        sender=access.member,
+        sender_id=access.member.id,
+        sender_name=access.member.display_name,
         photo_aspect_ratio=aspect_ratio,
         sent_at=context.now,
         deleted_by=None,

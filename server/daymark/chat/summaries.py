@@ -1,13 +1,14 @@
 """The thread list and the unread counts. Their cost does not depend on the history's length."""
 
 from collections import Counter
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, select
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import Bundle, aliased
 
 from daymark.accounts.models import User
-from daymark.chat.models import Message, Subscription, Thread, ThreadType
+from daymark.chat.models import Message, Subscription, Thread
 from daymark.chat.schemas import ThreadResponse, UnreadCountsResponse, build_message_response
 from daymark.core.context import Context
 from daymark.workplaces.models import Membership
@@ -37,6 +38,7 @@ def build_unread_count() -> ColumnElement[int]:
 
 UNREAD_COUNT = build_unread_count()
 Peer = aliased(Membership)
+PEER_COLUMNS: Bundle[Any] = Bundle("peer", Peer.id, Peer.display_name, Peer.deactivated_at)
 
 
 async def list_threads(
@@ -44,7 +46,7 @@ async def list_threads(
 ) -> list[ThreadResponse]:
     """List the channel, then the direct threads by latest message. `thread_id` selects one."""
     query = (
-        select(Thread, Subscription.is_muted, UNREAD_AFTER, UNREAD_COUNT, Message, Peer)
+        select(Thread, Subscription.is_muted, UNREAD_AFTER, UNREAD_COUNT, Message, PEER_COLUMNS)
         .select_from(Subscription)
         .join(Thread)
         .outerjoin(
@@ -72,9 +74,9 @@ async def list_threads(
             id=thread.id,
             workplace_id=workplace.id,
             type=thread.type,
-            title=peer.display_name if peer else workplace.name,
-            peer_id=peer.id if peer else None,
-            is_read_only=thread.type is ThreadType.DIRECT and not peer.is_active,
+            title=peer.display_name if peer.id else workplace.name,
+            peer_id=peer.id,
+            is_read_only=peer.deactivated_at is not None,
             is_muted=is_muted,
             unread_count=unread_count,
             read_sequence_number=unread_after,

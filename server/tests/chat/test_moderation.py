@@ -3,7 +3,6 @@ from uuid import UUID
 import pytest
 from sqlalchemy import delete
 
-from daymark.accounts.models import User
 from daymark.chat.personal_data import erase_user_messages, list_user_messages
 from daymark.workplaces.models import Membership
 from tests.helpers.chat import call_for_user, list_messages

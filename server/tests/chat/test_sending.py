@@ -1,12 +1,10 @@
 from dataclasses import replace
 from uuid import UUID
 
-import pytest
 from sqlalchemy import update
 
 from daymark.accounts.models import User
 from daymark.chat import sending
-from daymark.core.errors import ApiError
 from tests.helpers.chat import get_channel, get_error_code, list_messages
 from tests.helpers.database import execute_statement, record_queries
 

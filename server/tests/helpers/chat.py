@@ -4,10 +4,10 @@ from uuid import UUID, uuid4
 
 import pytest
 
-from daymark.core.errors import ApiError
 from daymark.accounts.models import User
 from daymark.chat.schemas import ReadRequest, SendRequest
 from daymark.chat.sockets import mark_read, send_message
+from daymark.core.errors import ApiError
 
 
 async def get_channel(client):
@@ -46,4 +46,6 @@ async def post_message(runtime, client, thread, text="Hello", **fields):
 
 
 async def post_read_marker(runtime, client, thread, up_to):
-    await call_for_user(runtime, mark_read, client, ReadRequest(thread_id=thread["id"], up_to=up_to))
+    await call_for_user(
+        runtime, mark_read, client, ReadRequest(thread_id=thread["id"], up_to=up_to)
+    )

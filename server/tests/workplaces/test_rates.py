@@ -1,4 +1,3 @@
-
 import pytest
 
 from tests.helpers.clients import get_body, get_error

@@ -87,6 +87,74 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("workplace_id", "first_day", name=op.f("pk_closed_months")),
     )
     op.create_table(
+        "disabled_notification_categories",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "messages",
+                "corrections",
+                "contracts",
+                "documents",
+                "payroll",
+                "account",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_disabled_notification_categories_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "category", name=op.f("pk_disabled_notification_categories")
+        ),
+    )
+    op.create_table(
+        "food_options",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("casefolded_label", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_food_options_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_food_options")),
+        sa.UniqueConstraint(
+            "user_id", "casefolded_label", name=op.f("uq_food_options_user_id_casefolded_label")
+        ),
+    )
+    op.create_table(
+        "inquiries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "bug", "account", "other", name="inquirycategory", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("emailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answer", sa.Text(), nullable=True),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_inquiries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inquiries")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_inquiries_user_id_idempotency_key")
+        ),
+    )
+    op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -218,6 +286,146 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("membership_id", "effective_date", name=op.f("pk_hourly_rates")),
     )
     op.create_table(
+        "media_files",
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "audience",
+            sa.Enum(
+                "workplace",
+                "member_pair",
+                "member_and_admins",
+                name="audience",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("workplace_id", sa.Uuid(), nullable=True),
+        sa.Column("membership_id", sa.Uuid(), nullable=True),
+        sa.Column("second_membership_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_media_files_membership_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_media_files_second_membership_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["users.id"],
+            name=op.f("fk_media_files_uploader_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workplace_id"],
+            ["workplaces.id"],
+            name=op.f("fk_media_files_workplace_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_media_files")),
+    )
+    op.create_index(op.f("ix_media_files_expires_at"), "media_files", ["expires_at"], unique=False)
+    op.create_index(
+        op.f("ix_media_files_membership_id"), "media_files", ["membership_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_media_files_second_membership_id"),
+        "media_files",
+        ["second_membership_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_media_files_uploader_id"), "media_files", ["uploader_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_media_files_workplace_id"), "media_files", ["workplace_id"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "chat_message",
+                "correction_requested",
+                "correction_filed",
+                "correction_approved",
+                "correction_rejected",
+                "tap_conflict",
+                "member_tap_conflict",
+                "contract_sent",
+                "contract_proposal",
+                "contract_signed",
+                "contract_withdrawn",
+                "document_expiring",
+                "document_expires_today",
+                "document_expired",
+                "document_resubmission_requested",
+                "month_closed",
+                "month_reopened",
+                "inquiry_answered",
+                "member_export_ready",
+                name="notificationtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("parameters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["memberships.id"],
+            name=op.f("fk_notifications_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"],
+            ["memberships.id"],
+            name=op.f("fk_notifications_subject_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_recipient_id"), "notifications", ["recipient_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_subject_id"), "notifications", ["subject_id"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_sequence_number"),
+        "notifications",
+        ["user_id", "created_at", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
         "rejected_taps",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("membership_id", sa.Uuid(), nullable=False),
@@ -313,6 +521,51 @@ def upgrade() -> None:
         postgresql_where=sa.text("ended_at IS NULL OR is_flagged"),
     )
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workplace_id", sa.Uuid(), nullable=False),
+        sa.Column("first_member_id", sa.Uuid(), nullable=True),
+        sa.Column("second_member_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "first_member_id < second_member_id", name=op.f("ck_threads_member_order")
+        ),
+        sa.ForeignKeyConstraint(
+            ["first_member_id"],
+            ["memberships.id"],
+            name=op.f("fk_threads_first_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_member_id"],
+            ["memberships.id"],
+            name=op.f("fk_threads_second_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workplace_id"],
+            ["workplaces.id"],
+            name=op.f("fk_threads_workplace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint(
+            "first_member_id",
+            "second_member_id",
+            name=op.f("uq_threads_first_member_id_second_member_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_threads_second_member_id"), "threads", ["second_member_id"], unique=False
+    )
+    op.create_index(
+        "uq_threads_channel",
+        "threads",
+        ["workplace_id"],
+        unique=True,
+        postgresql_where=sa.text("first_member_id IS NULL"),
+    )
+    op.create_table(
         "attendance_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("membership_id", sa.Uuid(), nullable=False),
@@ -359,15 +612,120 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_attendance_events_shift_id"), "attendance_events", ["shift_id"], unique=False
     )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_key", sa.Uuid(), nullable=True),
+        sa.Column("photo_aspect_ratio", sa.Double(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "deleted_by",
+            sa.Enum("sender", "admin", name="deletedby", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["parent_id"], ["messages.id"], name=op.f("fk_messages_parent_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"],
+            ["memberships.id"],
+            name=op.f("fk_messages_sender_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "sender_id", "idempotency_key", name=op.f("uq_messages_sender_id_idempotency_key")
+        ),
+        sa.UniqueConstraint(
+            "thread_id", "sequence_number", name=op.f("uq_messages_thread_id_sequence_number")
+        ),
+    )
+    op.create_index(
+        "ix_messages_comments",
+        "messages",
+        ["parent_id", "sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("parent_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_sender",
+        "messages",
+        ["sender_id", "thread_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_messages_tombstones",
+        "messages",
+        ["thread_id", "sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("deleted_by IS NOT NULL"),
+    )
+    op.create_table(
+        "thread_subscriptions",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("read_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("joined_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_thread_subscriptions_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_thread_subscriptions_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("membership_id", "thread_id", name=op.f("pk_thread_subscriptions")),
+    )
+    op.create_index(
+        op.f("ix_thread_subscriptions_thread_id"),
+        "thread_subscriptions",
+        ["thread_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_thread_subscriptions_thread_id"), table_name="thread_subscriptions")
+    op.drop_table("thread_subscriptions")
+    op.drop_index(
+        "ix_messages_tombstones",
+        table_name="messages",
+        postgresql_where=sa.text("deleted_by IS NOT NULL"),
+    )
+    op.drop_index("ix_messages_sender", table_name="messages")
+    op.drop_index(
+        "ix_messages_comments",
+        table_name="messages",
+        postgresql_where=sa.text("parent_id IS NOT NULL"),
+    )
+    op.drop_table("messages")
     op.drop_index(op.f("ix_attendance_events_shift_id"), table_name="attendance_events")
     op.drop_index(
         op.f("ix_attendance_events_membership_id_source_effective_time"),
         table_name="attendance_events",
     )
     op.drop_table("attendance_events")
+    op.drop_index(
+        "uq_threads_channel",
+        table_name="threads",
+        postgresql_where=sa.text("first_member_id IS NULL"),
+    )
+    op.drop_index(op.f("ix_threads_second_member_id"), table_name="threads")
+    op.drop_table("threads")
     op.drop_index(
         "ix_shifts_unsettled",
         table_name="shifts",
@@ -376,6 +734,23 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shifts_membership_id_started_at"), table_name="shifts")
     op.drop_table("shifts")
     op.drop_table("rejected_taps")
+    op.drop_index(
+        op.f("ix_notifications_user_id_created_at_sequence_number"), table_name="notifications"
+    )
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_notifications_subject_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_recipient_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_media_files_workplace_id"), table_name="media_files")
+    op.drop_index(op.f("ix_media_files_uploader_id"), table_name="media_files")
+    op.drop_index(op.f("ix_media_files_second_membership_id"), table_name="media_files")
+    op.drop_index(op.f("ix_media_files_membership_id"), table_name="media_files")
+    op.drop_index(op.f("ix_media_files_expires_at"), table_name="media_files")
+    op.drop_table("media_files")
     op.drop_table("hourly_rates")
     op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
     op.drop_table("devices")
@@ -384,6 +759,9 @@ def downgrade() -> None:
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_memberships_workplace_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_table("inquiries")
+    op.drop_table("food_options")
+    op.drop_table("disabled_notification_categories")
     op.drop_table("closed_months")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
