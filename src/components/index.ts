@@ -8,6 +8,7 @@ export * from "./Card";
 export * from "./Checkbox";
 export * from "./CheckMark";
 export * from "./Chip";
+export * from "./CodeField";
 export * from "./ConfirmSheet";
 export * from "./EmptyState";
 export * from "./ErrorBoundary";

@@ -30,3 +30,5 @@ jest.mock("react-native/Libraries/Modal/Modal", () => ({
   __esModule: true,
   default: jest.requireActual("./FakeModal").FakeModal,
 }));
+
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));

@@ -29,6 +29,7 @@ export const auth = {
       message: "We’ll email you a 6-digit code. Enter it, then choose a new password.",
     },
     submit: "Email me a code",
+    haveCode: "I already have a code",
   },
   verifyCode: {
     title: "Check your email",
@@ -41,7 +42,8 @@ export const auth = {
   },
   name: {
     title: "What’s your name?",
-    message: "Your team sees it in messages, and it goes on your work records and contracts.",
+    status: "Signed in as {{email}}",
+    hint: "Your team sees it in messages, and it goes on your work records and contracts.",
     label: "Full name",
   },
   validation: {

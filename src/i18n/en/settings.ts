@@ -1,4 +1,40 @@
 export const settings = {
+  sections: { account: "Account", preferences: "Preferences" },
+  version: "Daymark {{version}}",
+  profile: {
+    title: "Profile",
+    emailHint: "You sign in with this address.",
+    saved: "Profile saved",
+  },
+  password: {
+    title: "Password",
+    notSet: "Not set",
+    current: "Current password",
+    new: "New password",
+    hint: "At least {{count}} characters. Saving signs you out on your other devices.",
+    submit: "Save password",
+    saved: "Password saved",
+    forgot: "Forgot it? Email me a code",
+    confirmTitle: "First, confirm it’s you",
+    confirmMessage: "We’ll email a 6-digit code to {{email}}. Then you can choose a password.",
+  },
+  appearance: {
+    title: "Appearance",
+    light: "Light",
+    dark: "Dark",
+    system: "System",
+    hint: "Follows your phone’s setting",
+  },
+  signOut: {
+    label: "Sign out",
+    title: "Sign out?",
+    message: "Anything that hasn’t been sent yet stays on this phone until you sign in again.",
+  },
+  signOutEverywhere: {
+    label: "Sign out everywhere",
+    title: "Sign out everywhere?",
+    message: "You’ll be signed out on this phone and on every other device.",
+  },
   errors: {},
   fieldErrors: {},
 } as const;

@@ -26,7 +26,7 @@ export const workplaces = {
   create: {
     title: "Create a workplace",
     description: "I manage a team",
-    message: "You’ll be its administrator, and get a code to invite your team.",
+    status: "You’ll be its administrator",
     name: "Workplace name",
     namePlaceholder: "Café, shop or site",
     timeZone: "Time zone",

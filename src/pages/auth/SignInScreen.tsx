@@ -1,41 +1,110 @@
-import { type ReactNode, use, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, use, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, type TextInput } from "react-native";
+import { object } from "yup";
 
 import { signIn } from "../../api/generated/sdk.gen";
 import type { PasswordSignIn } from "../../api/generated/types.gen";
-import { Banner, Button, Card, Screen, TextField } from "../../components";
+import {
+  Banner,
+  Button,
+  Card,
+  FormError,
+  Row,
+  Screen,
+  Stack,
+  SubmitButton,
+  Text,
+  TextLink,
+  useForm,
+} from "../../components";
 import { useSessionState } from "../../services/session/SessionProvider";
+import { spacing } from "../../theme";
+import { EmailField } from "./EmailField";
+import { PasswordField } from "./PasswordField";
+import { emailSchema, passwordSchema } from "./schemas";
 import { SignInFooterContext } from "./SignInFooterContext";
+import type { CodePurpose } from "./VerifyCodeScreen";
+import { Welcome } from "./Welcome";
+
+const validationSchema = object({ email: emailSchema, password: passwordSchema });
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { startSession, hasExpired } = useSessionState();
   const { SignInFooter } = use(SignInFooterContext);
-  const [email, setEmail] = useState("");
-  const [password, setPassword] = useState("");
+  const passwordInput = useRef<TextInput>(null);
 
-  async function submitCredentials(body: PasswordSignIn): Promise<void> {
-    const { data } = await signIn({ body });
-    await startSession(data.token, data.user.id);
+  const form = useForm<PasswordSignIn>({
+    initialValues: { email: "", password: "" },
+    validationSchema,
+    async onSubmit({ email, password }) {
+      const { data } = await signIn({ body: { email: email.trim(), password } });
+      await startSession(data, "password");
+    },
+  });
+
+  function openCodeRequest(purpose: CodePurpose): void {
+    navigation.navigate("RequestCode", { purpose, email: form.values.email });
   }
 
   return (
     <Screen>
-      {hasExpired && <Banner message={t("auth.signIn.sessionExpired")} />}
-      <Card>
-        <TextField label={t("auth.email")} value={email} onChangeText={setEmail} />
-        <TextField
-          label={t("auth.password")}
-          value={password}
-          onChangeText={setPassword}
-          secureTextEntry
+      <Stack gap="lg" justify="center" style={styles.content}>
+        <Welcome />
+        {hasExpired && <Banner tone="info" message={t("auth.signIn.sessionExpired")} />}
+        <Card>
+          <EmailField
+            form={form}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => passwordInput.current?.focus()}
+          />
+          <PasswordField
+            ref={passwordInput}
+            form={form}
+            name="password"
+            label={t("auth.password")}
+            returnKeyType="go"
+            onSubmitEditing={form.submit}
+          />
+          <TextLink
+            label={t("auth.signIn.forgotPassword")}
+            onPress={() => openCodeRequest("resetPassword")}
+            style={styles.forgotPassword}
+          />
+          <FormError form={form} />
+          <SubmitButton form={form} label={t("auth.signIn.submit")} />
+          <Button
+            variant="tinted"
+            label={t("auth.signIn.useCode")}
+            onPress={() => openCodeRequest("signIn")}
+          />
+        </Card>
+        <Row wrap gap="none" justify="center" style={styles.createAccount}>
+          <Text variant="label" weight="regular" color="secondary">
+            {t("auth.signIn.newHere")}
+          </Text>
+          <TextLink
+            label={t("auth.signIn.createAccount")}
+            onPress={() => openCodeRequest("createAccount")}
+          />
+        </Row>
+      </Stack>
+      {SignInFooter && (
+        <SignInFooter
+          onSignIn={(credentials) => void form.setValues(credentials).then(form.submit)}
         />
-        <Button
-          label={t("auth.signIn.submit")}
-          onPress={() => submitCredentials({ email, password })}
-        />
-      </Card>
-      {SignInFooter && <SignInFooter onSignIn={submitCredentials} />}
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  // The link's touch target overlaps the gaps around it.
+  forgotPassword: { alignSelf: "flex-end", marginVertical: -spacing.sm },
+  createAccount: { columnGap: spacing.xs },
+});

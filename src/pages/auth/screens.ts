@@ -1,3 +1,9 @@
+import { RequestCodeScreen } from "./RequestCodeScreen";
 import { SignInScreen } from "./SignInScreen";
+import { VerifyCodeScreen } from "./VerifyCodeScreen";
 
-export const authScreens = { SignIn: SignInScreen };
+export const authScreens = {
+  SignIn: SignInScreen,
+  RequestCode: RequestCodeScreen,
+  VerifyCode: VerifyCodeScreen,
+};

@@ -1,9 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import Constants from "expo-constants";
+import { Lock, Moon, Shop, User } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Header, Screen } from "../../components";
+import { Header, MenuRow, RowGroup, Screen, SectionTitle, Text } from "../../components";
+import { useAccount } from "../../services/session/AccountProvider";
+import { useAppearance } from "../../theme";
+import { ProfileSummary } from "./ProfileSummary";
+import { SignOutRows } from "./SignOutRows";
 
 export function SettingsScreen(): ReactNode {
+  return (
+    <Screen>
+      <SettingsMenu />
+    </Screen>
+  );
+}
+
+/** Settings as a stack screen, for a user who has no workplace and therefore no tabs. */
+export function AccountSettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen header={<Header title={t("navigation.Settings")} />} />;
+  return (
+    <Screen header={<Header title={t("navigation.Settings")} />}>
+      <SettingsMenu />
+    </Screen>
+  );
+}
+
+function SettingsMenu(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user, membership } = useAccount();
+  const { preference } = useAppearance();
+
+  return (
+    <>
+      <ProfileSummary />
+
+      <SectionTitle title={t("settings.sections.account")} />
+      <RowGroup>
+        <MenuRow
+          icon={User}
+          label={t("settings.profile.title")}
+          onPress={() => navigation.navigate("Profile")}
+        />
+        <MenuRow
+          icon={Lock}
+          label={t("settings.password.title")}
+          value={user.hasPassword ? undefined : t("settings.password.notSet")}
+          onPress={() => navigation.navigate("Password")}
+        />
+        <MenuRow
+          icon={Shop}
+          label={t("workplaces.list.title")}
+          value={membership?.workplace.name}
+          onPress={() => navigation.navigate("Workplaces")}
+        />
+      </RowGroup>
+
+      <SectionTitle title={t("settings.sections.preferences")} />
+      <RowGroup>
+        <MenuRow
+          icon={Moon}
+          label={t("settings.appearance.title")}
+          value={t(`settings.appearance.${preference}`)}
+          onPress={() => navigation.navigate("Appearance")}
+        />
+      </RowGroup>
+
+      <SignOutRows />
+      <Text variant="caption" align="center">
+        {t("settings.version", { version: Constants.expoConfig?.version ?? "" })}
+      </Text>
+    </>
+  );
 }

@@ -20,6 +20,7 @@ import { useCurrentUser } from "./AccountProvider";
 import { useSessionState } from "./SessionProvider";
 
 const queueDefinition = { name: "testQueue", version: 1, initialData: 0 };
+const secondUser = createUser({ id: "user-2", displayName: "Omar Diaz" });
 
 function AccountProbe() {
   const { signOut } = useSessionState();
@@ -41,7 +42,10 @@ function SessionProbe() {
   return (
     <>
       <Text>{hasExpired ? "Expired" : "Signed out"}</Text>
-      <Button label="Sign in as Omar" onPress={() => startSession("second-token", "user-2")} />
+      <Button
+        label="Sign in as Omar"
+        onPress={() => startSession({ token: "second-token", user: secondUser }, "password")}
+      />
     </>
   );
 }
@@ -131,7 +135,7 @@ it("gives the next user none of the previous user's data", async () => {
   const { user } = await renderSession();
   await user.press(getButton("Enqueue"));
   await user.press(getButton("Sign out"));
-  mockApi("GET /me", createMe({ user: createUser({ id: "user-2", displayName: "Omar Diaz" }) }));
+  mockApi("GET /me", createMe({ user: secondUser }));
 
   await user.press(await screen.findByRole("button", { name: "Sign in as Omar" }));
 

@@ -2,6 +2,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand";
 
 import { setApiCredentials } from "../../api/client";
+import type { SignInResponse } from "../../api/generated/types.gen";
 import { createQueryClient } from "../../api/queryClient";
 import { createPersistOptions, type PersistOptions } from "../../api/queryPersistence";
 import type { DeviceAdapters } from "../../device";
@@ -12,6 +13,8 @@ export interface Session extends StoredSession {
   apiUrl: string;
   /** For requests that bypass the generated client: uploads, downloads and images. */
   authHeaders: Record<string, string>;
+  /** When a one-time code started this session, if it did so since the app was launched. */
+  codeVerifiedAt: number | null;
   queryClient: QueryClient;
   persistOptions: PersistOptions;
 }
@@ -22,7 +25,8 @@ export interface SessionState {
   /** The server ended the last session; the user did not sign out on this phone. */
   hasExpired: boolean;
   restoreSession: () => Promise<void>;
-  startSession: (token: string, userId: string) => Promise<void>;
+  /** While signed in, this replaces the same user's session, as a password reset does. */
+  startSession: (response: SignInResponse, method: "password" | "code") => Promise<void>;
   /** Works offline. Clears cached data, and leaves the user's stores (queues, drafts) alone. */
   signOut: () => Promise<void>;
   selectWorkplace: (workplaceId: string) => void;
@@ -32,10 +36,11 @@ export function createSessionStore(device: DeviceAdapters, apiUrl: string): Stor
   const { secureStorage } = device;
 
   return createStore<SessionState>((setState, getState) => {
-    function activateSession(stored: StoredSession): void {
+    function activateSession(stored: StoredSession, codeVerifiedAt: number | null): void {
       const session = {
         ...stored,
         apiUrl,
+        codeVerifiedAt,
         authHeaders: { Authorization: `Bearer ${stored.token}` },
         queryClient: createQueryClient(),
         persistOptions: createPersistOptions(stored.userId),
@@ -68,15 +73,17 @@ export function createSessionStore(device: DeviceAdapters, apiUrl: string): Stor
 
       async restoreSession() {
         const stored = await readSession(secureStorage);
-        if (stored) activateSession(stored);
+        if (stored) activateSession(stored, null);
         setState({ isRestored: true });
         await revokePendingToken(secureStorage);
       },
 
-      async startSession(token, userId) {
-        const stored = { token, userId, workplaceId: null };
+      async startSession({ token, user }, method) {
+        const previous = getState().session;
+        const stored = { token, userId: user.id, workplaceId: previous?.workplaceId ?? null };
         await writeSession(secureStorage, stored);
-        activateSession(stored);
+        if (previous) await secureStorage.setItem(PENDING_REVOCATION_KEY, previous.token);
+        activateSession(stored, method === "code" ? Date.now() : null);
         void revokePendingToken(secureStorage);
       },
 
