@@ -5,7 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from daymark.core.errors import PayloadTooLargeError, UnsupportedMediaTypeError
 from daymark.media.errors import MediaErrorCode
@@ -14,6 +14,17 @@ MAX_PIXEL_COUNT = 64_000_000
 THUMBNAIL_SIZE = (720, 720)
 JPEG_QUALITY = 85
 FORMAT_BY_SIGNATURE = {b"\xff\xd8\xff": "JPEG", b"\x89PNG\r\n\x1a\n": "PNG"}
+
+# ImageOps.exif_transpose also rewrites the other tags, and raises when one has an unusual type.
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 # One decoded image takes up to 256 MB, so the worker count bounds memory as well as CPU.
 IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
@@ -44,16 +55,18 @@ def decode_image(content: bytes, image_format: str) -> Image.Image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
         image.load()
-        ImageOps.exif_transpose(image, in_place=True)
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
     except Image.DecompressionBombError:
         raise PayloadTooLargeError(
             MediaErrorCode.TOO_MANY_PIXELS, f"file must have at most {MAX_PIXEL_COUNT} pixels"
         ) from None
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # Pillow's parsers raise many built-in classes, from OSError to IndexError.
         raise UnsupportedMediaTypeError(
             MediaErrorCode.CORRUPT_IMAGE, f"file is a truncated or corrupt {image_format} image"
         ) from error
-    return image
+    transposition = TRANSPOSITION_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from daymark.notifications.service import notify
 from daymark.workplaces.models import Membership
+from tests.helpers.clients import get_body
 
 
 async def send_notification(runtime, recipient_clients, content):
@@ -24,3 +25,9 @@ async def list_notification_types(client):
 
 def list_pushes(push_sender, client):
     return [push for push in push_sender.pushes if str(push.user_id) == client.user["id"]]
+
+
+async def set_category(client, category, *, is_enabled):
+    """Turn a category's pushes on or off, and return the preferences."""
+    body = {"category": category, "isEnabled": is_enabled}
+    return get_body(await client.patch("/notifications/preferences", json=body))

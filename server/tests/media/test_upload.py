@@ -1,7 +1,7 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, PngImagePlugin
+from PIL import ExifTags, Image, ImageOps, PngImagePlugin
 
 from daymark.core.rate_limits import RateLimit
 from daymark.media import routes
@@ -46,6 +46,17 @@ async def test_exif_rotation_is_applied(worker_client, variant):
     red, _, blue = image.getpixel((290, 10))
     assert image.size == (300, 400)
     assert red > blue
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+async def test_every_orientation_is_stored_as_it_displays(worker_client, orientation):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    content = encode_image(Image.effect_noise((4, 3), 64).convert("RGB"), "PNG", exif=exif)
+
+    image = await download_image(worker_client, await upload_image(worker_client, content))
+
+    assert image.tobytes() == ImageOps.exif_transpose(Image.open(BytesIO(content))).tobytes()
 
 
 async def test_thumbnail_is_at_most_720_pixels(worker_client):

@@ -6,7 +6,6 @@ import pytest
 
 from daymark.notifications.contents import CorrectionRequested, InquiryAnswered, MonthClosed
 from daymark.notifications.service import notify_user
-from tests.helpers.clients import get_body
 from tests.helpers.database import record_queries
 from tests.helpers.notifications import (
     list_notification_types,
@@ -14,6 +13,7 @@ from tests.helpers.notifications import (
     list_pushes,
     send_notification,
 )
+from tests.helpers.workplaces import deactivate_member
 
 MONTH_CLOSED = MonthClosed(month="2027-02")
 
@@ -53,8 +53,7 @@ async def test_socket_event_equals_the_inbox_entry(runtime, connect_socket, work
 
 
 async def test_deactivated_member_gets_no_push(runtime, push_sender, admin_client, worker_client):
-    path = f"/memberships/{worker_client.membership_id}"
-    get_body(await admin_client.patch(path, json={"active": False}))
+    await deactivate_member(admin_client, worker_client)
 
     await send_notification(runtime, [worker_client], MONTH_CLOSED)
 
