@@ -9,8 +9,8 @@ export const Backdrop = memo(function Backdrop(): ReactNode {
   const { colors, glowOpacity } = useTheme();
   const id = useId();
   const glows = [
-    { id: `${id}top`, cx: 84, cy: 5, r: 72, opacity: glowOpacity.top },
-    { id: `${id}bottom`, cx: 18, cy: 84, r: 66, opacity: glowOpacity.bottom },
+    { id: `${id}top`, cx: 84, cy: 5, r: 82, opacity: glowOpacity.top },
+    { id: `${id}bottom`, cx: 18, cy: 84, r: 74, opacity: glowOpacity.bottom },
   ];
   return (
     <View aria-hidden style={[styles.backdrop, { backgroundColor: colors.background }]}>

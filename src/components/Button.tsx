@@ -1,6 +1,6 @@
 import type { Icon } from "iconsax-react-nativejs";
 import { Children, type PropsWithChildren, type ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { radii, sizes, spacing, useTheme, type Theme, type ToneColors } from "../theme";
 import { Pressable, type PressableProps } from "./Pressable";
@@ -68,11 +68,18 @@ export function Button({
   );
 }
 
-/** Buttons of equal width side by side. They stack when their labels do not fit. */
+const MIN_CELL_WIDTH = 112;
+
+/** Buttons of equal width side by side. They stack with large text. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  const cellStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_CELL_WIDTH * useWindowDimensions().fontScale,
+  };
   return (
     <Row wrap align="stretch">
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
     </Row>
   );
 }
@@ -89,5 +96,4 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.45 },
   hidden: { opacity: 0 },
   label: { flexShrink: 1 },
-  cell: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
 });

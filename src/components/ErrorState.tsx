@@ -1,4 +1,4 @@
-import { CloudCross, Refresh2, Warning2 } from "iconsax-react-nativejs";
+import { CloudCross, Refresh, Warning2 } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -24,7 +24,7 @@ export function ErrorState({ error, onRetry, busy }: ErrorStateProps): ReactNode
       message={isOnline ? getErrorMessage(error) : t("common.offline.message")}
       action={{
         label: t("common.retry"),
-        icon: Refresh2,
+        icon: Refresh,
         variant: "tinted",
         busy,
         onPress: onRetry,

@@ -1,13 +1,12 @@
 import type { Icon } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
-import { StyleSheet, Switch, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { spacing, useTheme } from "../theme";
-import { playHaptic } from "./haptics";
 import { Chevron, RowContainer, type RowContainerProps } from "./RowContainer";
 import { Text } from "./Text";
 
-interface MenuLabelProps {
+export interface MenuLabelProps {
   label: string;
   description?: string;
   icon?: Icon;
@@ -52,35 +51,6 @@ export function MenuRow({
       </View>
       {trailing === undefined ? defaultTrailing : trailing}
     </RowContainer>
-  );
-}
-
-interface SwitchRowProps extends MenuLabelProps {
-  value: boolean;
-  onChange: (value: boolean) => void;
-  disabled?: boolean;
-}
-
-export function SwitchRow({ value, onChange, disabled, ...labelProps }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <MenuRow
-      {...labelProps}
-      trailing={
-        <Switch
-          aria-label={labelProps.label}
-          value={value}
-          disabled={disabled}
-          hitSlop={spacing.md}
-          onValueChange={(nextValue) => {
-            playHaptic("selection");
-            onChange(nextValue);
-          }}
-          trackColor={{ false: colors.controlOutline, true: colors.primary }}
-          thumbColor={colors.switchThumb}
-        />
-      }
-    />
   );
 }
 

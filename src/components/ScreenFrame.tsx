@@ -68,7 +68,6 @@ export function ScreenFrame({ footer, children, ...layoutProps }: ScreenFramePro
     <ScreenLayout {...layoutProps}>
       <KeyboardAvoidingView
         behavior="padding"
-        automaticOffset
         keyboardVerticalOffset={-coveredHeight}
         style={styles.fill}
       >
@@ -91,6 +90,6 @@ export const screenStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingBottom: 14 },
   footer: { gap: spacing.sm, paddingTop: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { Add } from "iconsax-react-nativejs";
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
+import { memo, useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Animated,
@@ -18,7 +18,7 @@ import { IconButton } from "./IconButton";
 import { useBottomInset } from "./ScreenFrame";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
-import { ToastHost } from "./Toast";
+import { ModalToastHost } from "./Toast";
 
 export interface SheetProps extends PropsWithChildren {
   visible: boolean;
@@ -50,16 +50,19 @@ export function Sheet({ visible, onDismiss, ...panelProps }: SheetProps): ReactN
       onRequestClose={panelProps.onClose}
       onDismiss={onDismiss}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={panelProps.onClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={spacing.md - bottomInset}
-        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+        style={[
+          styles.container,
+          !visible && styles.closing,
+          { paddingTop: insets.top + spacing.xl },
+        ]}
       >
-        <SheetPanel {...panelProps} />
+        <Pressable aria-hidden tabIndex={-1} onPress={panelProps.onClose} style={styles.scrim} />
+        <RetainedSheetPanel visible={visible} {...panelProps} />
       </KeyboardAvoidingView>
-      {/* A modal is its own native window, which covers the root toast host. */}
-      {visible && <ToastHost />}
+      {visible && <ModalToastHost />}
     </Modal>
   );
 }
@@ -71,7 +74,7 @@ function SheetPanel({
   fullHeight,
   onClose,
   children,
-}: Omit<SheetProps, "visible">): ReactNode {
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useBottomInset();
@@ -139,10 +142,14 @@ function SheetPanel({
   );
 }
 
+/** Keeps the last content during the fade-out, when the caller has already cleared its state. */
+const RetainedSheetPanel = memo(SheetPanel, (_previousProps, { visible }) => !visible);
+
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  container: { flex: 1, justifyContent: "flex-end" },
+  closing: { pointerEvents: "none" },
   panel: {
     flexShrink: 1,
     width: "100%",

@@ -23,7 +23,7 @@ export function Stack({
   ...props
 }: StackProps): ReactNode {
   const layout: ViewStyle = {
-    gap: gap === "none" ? 0 : spacing[gap],
+    gap: gap === "none" ? undefined : spacing[gap],
     alignItems: align,
     justifyContent: justify,
     flexWrap: wrap ? "wrap" : undefined,

@@ -1,8 +1,12 @@
 import { InfoCircle, TickCircle, Warning2, type Icon } from "iconsax-react-nativejs";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastShowParams,
+} from "react-native-toast-message";
 
 import { createStyles, radii, spacing, type Tone } from "../theme";
 import { playHaptic } from "./haptics";
@@ -30,12 +34,14 @@ interface ToastCardProps {
   icon: Icon;
 }
 
+let activeToast: ToastShowParams | null = null;
+
 /** Shows a short notice at the top of the window, and announces it to screen readers. */
 export function showToast({ title, message, type = "success", icon, onPress }: ToastOptions): void {
   const defaults = TOAST_TYPES[type];
   if (type !== "info") playHaptic(type);
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
-  Toast.show({
+  activeToast = {
     type: "card",
     text1: title,
     text2: message,
@@ -45,7 +51,11 @@ export function showToast({ title, message, type = "success", icon, onPress }: T
       Toast.hide();
       onPress?.();
     },
-  });
+    onHide: () => {
+      activeToast = null;
+    },
+  };
+  Toast.show(activeToast);
 }
 
 function ToastCard({
@@ -72,6 +82,20 @@ const toastConfig: ToastConfig = { card: (params) => <ToastCard {...params} /> }
 export function ToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
   return <Toast config={toastConfig} type="card" topOffset={top + spacing.sm} />;
+}
+
+/**
+ * A modal is its own native window and covers the root host, so it needs its own. A toast that it
+ * is showing when it closes moves to the host under it.
+ */
+export function ModalToastHost(): ReactNode {
+  useEffect(() => {
+    const earlierToast = activeToast;
+    return () => {
+      if (activeToast && activeToast !== earlierToast) Toast.show(activeToast);
+    };
+  }, []);
+  return <ToastHost />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -44,6 +44,7 @@ export * from "./Skeleton";
 export * from "./Stack";
 export * from "./Stat";
 export * from "./SuccessCheck";
+export * from "./SwitchRow";
 export * from "./Text";
 export * from "./TextField";
 export * from "./TextLink";

@@ -3,6 +3,7 @@ export * from "./colors";
 export * from "./layout";
 export * from "./ThemeProvider";
 export * from "./typography";
+export * from "./useAnimatedTransition";
 export * from "./useCompactLayout";
 export * from "./useNavigationTheme";
 export * from "./useReduceMotion";

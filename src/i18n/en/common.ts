@@ -46,9 +46,9 @@ export const common = {
     minutes_other: "{{count}} minutes",
   },
   offline: {
-    banner: "You’re offline. Some things may be out of date.",
+    banner: "You’re offline. This may be out of date.",
     title: "You’re offline",
-    message: "This will load by itself when you’re back online.",
+    message: "This will load when you reconnect.",
   },
   loadFailed: "Couldn’t load this",
   crash: {

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { useEffect, useState, type ReactNode } from "react";
-import { Animated, Easing, View } from "react-native";
+import { useState, type ReactNode } from "react";
+import { Animated, View } from "react-native";
 
 import { playHaptic, useBottomInset } from "../../components";
-import { createStyles, radii, sizes, spacing, useReduceMotion } from "../../theme";
+import { createStyles, radii, sizes, spacing, useAnimatedTransition } from "../../theme";
 import { TabButton } from "./TabButton";
 
 const ROUND_BUTTON_ROUTE_NAME = "Settings";
@@ -62,21 +62,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
 
 function SelectionIndicator({ index, width }: { index: number; width: number }): ReactNode {
   const styles = useStyles();
-  const isMotionReduced = useReduceMotion();
-  const offset = index * width;
-  const [translateX] = useState(() => new Animated.Value(offset));
-
-  useEffect(() => {
-    const animation = Animated.timing(translateX, {
-      toValue: offset,
-      duration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [translateX, offset, isMotionReduced]);
-
+  const translateX = useAnimatedTransition(index * width, SLIDE_DURATION_MS);
   return <Animated.View style={[styles.indicator, { width, transform: [{ translateX }] }]} />;
 }
 
