@@ -23,6 +23,7 @@ export function FormTextField<Values>({
   const { value } = form.getFieldMeta<string>(name);
   return (
     <TextField
+      ref={(input) => form.registerInput(name, input)}
       value={value}
       error={form.getFieldError(name)}
       onChangeText={(text) => void form.setFieldValue(name, text)}

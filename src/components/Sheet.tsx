@@ -147,7 +147,12 @@ const RetainedSheetPanel = memo(SheetPanel, (_previousProps, { visible }) => !vi
 
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  scrim: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: colors.scrim,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
   container: { flex: 1, justifyContent: "flex-end" },
   closing: { pointerEvents: "none" },
   panel: {

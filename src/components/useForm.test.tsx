@@ -1,8 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { TextInput } from "react-native";
 import { object, string } from "yup";
 
 import { FormError, FormSelectField, FormTextField, SubmitButton, useForm } from ".";
 import { ApiError } from "../api/ApiError";
+import { i18n } from "../i18n";
 import { renderScreen } from "../testing";
 
 const CITIES = [
@@ -48,6 +50,12 @@ it("shows a validation error and does not submit", async () => {
   expect(onSubmit).not.toHaveBeenCalled();
 });
 
+it("focuses the first invalid field, which may be scrolled out of view", async () => {
+  await submitName("", jest.fn());
+
+  await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1));
+});
+
 it("keeps the input and says why after a network failure", async () => {
   await submitName("Mina", () => Promise.reject(new ApiError("network", "Network Error")));
 
@@ -57,7 +65,7 @@ it("keeps the input and says why after a network failure", async () => {
 
 it("shows a server field error until that field changes", async () => {
   const user = await submitName("Mina", rejectField("displayName"));
-  expect(await screen.findByRole("alert")).toHaveTextContent("Check this and try again.");
+  expect(await screen.findByRole("alert")).toHaveTextContent(i18n.t("api.invalidField"));
 
   await user.type(screen.getByLabelText("Name"), "h");
 

@@ -1,5 +1,6 @@
 import { getIn, useFormik, type FormikHelpers, type FormikProps, type FormikValues } from "formik";
 import { useRef, useState } from "react";
+import type { TextInput } from "react-native";
 import type { Schema } from "yup";
 
 import { getErrorMessage, getFieldErrors } from "../api/errors";
@@ -22,6 +23,9 @@ export interface Form<Values> extends FormikProps<Values> {
   submitError: string | null;
   /** The error to show under the field `name`, which can be a path such as "terms.0". */
   getFieldError: (name: string) => string | undefined;
+  /** Focuses the `FormTextField` of `name`, as from the previous field's `onSubmitEditing`. */
+  focusField: (name: string) => void;
+  registerInput: (name: string, input: TextInput | null) => void;
 }
 
 interface SubmitFailure {
@@ -40,6 +44,7 @@ export function useForm<Values extends FormikValues>({
 }: FormOptions<Values>): Form<Values> {
   const [failure, setFailure] = useState(NO_FAILURE);
   const isSubmitPending = useRef(false);
+  const [inputs] = useState(() => new Map<string, TextInput>());
 
   function createFailure(error: unknown, values: Values): SubmitFailure {
     const fields: SubmitFailure["fields"] = {};
@@ -63,10 +68,27 @@ export function useForm<Values extends FormikValues>({
     },
   });
 
+  function registerInput(name: string, input: TextInput | null): void {
+    if (input) inputs.set(name, input);
+    else inputs.delete(name);
+  }
+
+  function focusField(name: string): void {
+    inputs.get(name)?.focus();
+  }
+
+  /** Focusing scrolls the field and its error into view. */
+  async function focusFirstInvalidField(): Promise<void> {
+    const errors = await formik.validateForm();
+    const name = [...inputs.keys()].find((inputName) => getIn(errors, inputName));
+    if (name) focusField(name);
+  }
+
   function submit(): void {
     if (isSubmitPending.current) return;
     isSubmitPending.current = true;
     setFailure(NO_FAILURE);
+    void focusFirstInvalidField();
     void formik.submitForm().finally(() => {
       isSubmitPending.current = false;
     });
@@ -79,5 +101,12 @@ export function useForm<Values extends FormikValues>({
     return serverError?.refusedValue === value ? serverError?.message : undefined;
   }
 
-  return { ...formik, submit, submitError: failure.message, getFieldError };
+  return {
+    ...formik,
+    submit,
+    submitError: failure.message,
+    getFieldError,
+    focusField,
+    registerInput,
+  };
 }

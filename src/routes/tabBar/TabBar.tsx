@@ -3,7 +3,15 @@ import { useState, type ReactNode } from "react";
 import { Animated, View } from "react-native";
 
 import { playHaptic, useBottomInset } from "../../components";
-import { createStyles, radii, sizes, spacing, useAnimatedTransition } from "../../theme";
+import {
+  createStyles,
+  radii,
+  sizes,
+  spacing,
+  useAnimatedTransition,
+  useCompactLayout,
+} from "../../theme";
+import { TabBarFade } from "./TabBarFade";
 import { TabButton } from "./TabButton";
 
 const ROUND_BUTTON_ROUTE_NAME = "Settings";
@@ -16,6 +24,7 @@ type TabRoute = BottomTabBarProps["state"]["routes"][number];
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const bottom = useBottomInset();
+  const isCompact = useCompactLayout();
   const [capsuleWidth, setCapsuleWidth] = useState(0);
   const selectedKey = state.routes[state.index]?.key;
   const capsuleRoutes = state.routes.filter((route) => route.name !== ROUND_BUTTON_ROUTE_NAME);
@@ -42,21 +51,24 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      <View
-        style={[styles.surface, styles.capsule]}
-        onLayout={(event) => setCapsuleWidth(event.nativeEvent.layout.width)}
-      >
-        {capsuleWidth > 0 && selectedIndex >= 0 && (
-          <SelectionIndicator
-            index={selectedIndex}
-            width={(capsuleWidth - 2 * CAPSULE_PADDING) / capsuleRoutes.length}
-          />
-        )}
-        {capsuleRoutes.map(renderTab)}
+    <>
+      <TabBarFade height={bottom + sizes.tabBar} />
+      <View role="tablist" style={[styles.bar, isCompact && styles.compactBar, { bottom }]}>
+        <View
+          style={[styles.surface, styles.capsule]}
+          onLayout={(event) => setCapsuleWidth(event.nativeEvent.layout.width)}
+        >
+          {capsuleWidth > 0 && selectedIndex >= 0 && (
+            <SelectionIndicator
+              index={selectedIndex}
+              width={(capsuleWidth - 2 * CAPSULE_PADDING) / capsuleRoutes.length}
+            />
+          )}
+          {capsuleRoutes.map(renderTab)}
+        </View>
+        {roundRoute && <View style={[styles.surface, styles.round]}>{renderTab(roundRoute)}</View>}
       </View>
-      {roundRoute && <View style={[styles.surface, styles.round]}>{renderTab(roundRoute)}</View>}
-    </View>
+    </>
   );
 }
 
@@ -77,6 +89,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     pointerEvents: "box-none",
   },
+  compactBar: { gap: 6, paddingHorizontal: spacing.sm },
   surface: {
     height: sizes.tabBar,
     flexDirection: "row",

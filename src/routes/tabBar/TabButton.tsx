@@ -52,5 +52,5 @@ export function TabButton({ options, selected, iconOnly, onPress }: TabButtonPro
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 1 },
   badge: { position: "absolute", top: -5, left: 13 },
-  compactLabel: { letterSpacing: -0.5 },
+  compactLabel: { letterSpacing: -0.3 },
 });
