@@ -1,5 +1,6 @@
 import { Warning2 } from "iconsax-react-nativejs";
 import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
 import { Banner } from "./Banner";
 import { Button, type ButtonProps } from "./Button";
@@ -76,9 +77,10 @@ export function FormSelectField<Values>({
 
 /** The reason of a failed submission, when no field shows it. Put it above the `SubmitButton`. */
 export function FormError<Values>({ form }: { form: Form<Values> }): ReactNode {
-  return form.submitError ? (
-    <Banner tone="danger" icon={Warning2} message={form.submitError} />
-  ) : null;
+  const { t } = useTranslation();
+  if (!form.submitError) return null;
+  const action = form.canRetry ? { label: t("common.retry"), onPress: form.submit } : undefined;
+  return <Banner tone="danger" icon={Warning2} message={form.submitError} action={action} />;
 }
 
 export function SubmitButton<Values>({

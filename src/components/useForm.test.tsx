@@ -4,7 +4,6 @@ import { object, string } from "yup";
 
 import { FormError, FormSelectField, FormTextField, SubmitButton, useForm } from ".";
 import { ApiError } from "../api/ApiError";
-import { i18n } from "../i18n";
 import { renderScreen } from "../testing";
 
 const CITIES = [
@@ -63,9 +62,18 @@ it("keeps the input and says why after a network failure", async () => {
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Mina");
 });
 
+it("submits again from Retry after a timeout", async () => {
+  const onSubmit = jest.fn().mockRejectedValueOnce(new ApiError("timeout", "timeout exceeded"));
+  const user = await submitName("Mina", onSubmit);
+
+  await user.press(await screen.findByRole("button", { name: "Retry" }));
+
+  await waitFor(() => expect(onSubmit).toHaveBeenCalledTimes(2));
+});
+
 it("shows a server field error until that field changes", async () => {
   const user = await submitName("Mina", rejectField("displayName"));
-  expect(await screen.findByRole("alert")).toHaveTextContent(i18n.t("api.invalidField"));
+  expect(await screen.findByRole("alert")).toHaveTextContent(/doesn’t look right/);
 
   await user.type(screen.getByLabelText("Name"), "h");
 

@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import type { Schema } from "yup";
 
+import { ApiError } from "../api/ApiError";
 import { getErrorMessage, getFieldErrors } from "../api/errors";
 import { playHaptic } from "./haptics";
 
@@ -21,6 +22,8 @@ export interface Form<Values> extends FormikProps<Values> {
   submit: () => void;
   /** The text of a failed submission that belongs to no field. */
   submitError: string | null;
+  /** Whether the failed submission may succeed unchanged: the server was unreachable or failed. */
+  canRetry: boolean;
   /** The error to show under the field `name`, which can be a path such as "terms.0". */
   getFieldError: (name: string) => string | undefined;
   /** Focuses the `FormTextField` of `name`, as from the previous field's `onSubmitEditing`. */
@@ -30,11 +33,12 @@ export interface Form<Values> extends FormikProps<Values> {
 
 interface SubmitFailure {
   message: string | null;
+  canRetry: boolean;
   /** A server error is shown until its field no longer has the refused value. */
   fields: Record<string, { message: string; refusedValue: unknown }>;
 }
 
-const NO_FAILURE: SubmitFailure = { message: null, fields: {} };
+const NO_FAILURE: SubmitFailure = { message: null, canRetry: false, fields: {} };
 
 /** Formik with the app's handling of server errors. Input survives a failed submission. */
 export function useForm<Values extends FormikValues>({
@@ -53,7 +57,12 @@ export function useForm<Values extends FormikValues>({
       const refusedValue: unknown = getIn(values, name);
       if (refusedValue !== undefined) fields[name] = { message, refusedValue };
     }
-    return { fields, message: Object.keys(fields).length > 0 ? null : getErrorMessage(error) };
+    return {
+      fields,
+      message: Object.keys(fields).length > 0 ? null : getErrorMessage(error),
+      canRetry:
+        error instanceof ApiError && (error.kind !== "server" || (error.status ?? 0) >= 500),
+    };
   }
 
   const formik = useFormik<Values>({
@@ -105,6 +114,7 @@ export function useForm<Values extends FormikValues>({
     ...formik,
     submit,
     submitError: failure.message,
+    canRetry: failure.canRetry,
     getFieldError,
     focusField,
     registerInput,
