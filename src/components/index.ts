@@ -14,6 +14,7 @@ export * from "./EmptyState";
 export * from "./ErrorBoundary";
 export * from "./ErrorState";
 export * from "./Field";
+export * from "./FormDateTimeField";
 export * from "./FormFields";
 export * from "./haptics";
 export * from "./Header";

@@ -1,4 +1,5 @@
 export * from "./calendar";
+export * from "./clockTime";
 export * from "./dateFormat";
 export * from "./duration";
 export { getFirstWeekday, getLocale } from "./locale";

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from daymark.accounts.locks import lock_user
 from daymark.accounts.models import User
 from daymark.core.context import Context
 from daymark.core.errors import RuleViolationError
@@ -14,11 +15,6 @@ from daymark.workplaces.invites import assign_invite_code, get_inviting_workplac
 from daymark.workplaces.models import AuditAction, Membership, Role, Workplace
 from daymark.workplaces.rooms import MEMBER_LIST_TAGS, get_workplace_room, publish_membership_change
 from daymark.workplaces.schemas import WorkplaceCreation
-
-
-async def lock_user(context: Context, user: User) -> None:
-    """Serialize the creation of the user's memberships, so that a retry finds the first one."""
-    await context.session.refresh(user, with_for_update={"key_share": True})
 
 
 async def add_member(context: Context, user: User, workplace: Workplace, role: Role) -> Membership:
