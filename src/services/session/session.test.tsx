@@ -8,6 +8,7 @@ import {
   createErrorResponse,
   createMe,
   createUser,
+  getButton,
   getSocket,
   mockApi,
   renderScreen,
@@ -51,7 +52,6 @@ function SessionProbe() {
 }
 
 const renderSession = () => renderScreen(<SessionProbe />);
-const getButton = (name: string) => screen.getByRole("button", { name });
 const invalidateAccount = () =>
   act(() => getSocket().receiveEvent("data:changed", { tags: ["me"] }));
 
