@@ -22,6 +22,13 @@ export function setApiCredentials(nextCredentials: ApiCredentials | null): void 
   credentials = nextCredentials;
 }
 
+/** `authorization` is the failed request's header: an earlier session's late 401 is ignored. */
+export function endSessionIfExpired(error: unknown, authorization: unknown): void {
+  if (hasErrorCode(error, "unauthenticated") && authorization === `Bearer ${credentials?.token}`) {
+    credentials?.onExpired();
+  }
+}
+
 client.setConfig({
   auth: () => credentials?.token,
   timeout: REQUEST_TIMEOUT_MS,
@@ -36,10 +43,6 @@ client.instance.interceptors.request.use((request) => {
 
 client.instance.interceptors.response.use(undefined, (cause: unknown) => {
   const error = convertAxiosError(cause);
-  const authorization = isAxiosError(cause) && cause.config?.headers.Authorization;
-  // A late response to an earlier session's request must not end the current session.
-  if (hasErrorCode(error, "unauthenticated") && authorization === `Bearer ${credentials?.token}`) {
-    credentials?.onExpired();
-  }
+  if (isAxiosError(cause)) endSessionIfExpired(error, cause.config?.headers.Authorization);
   throw error;
 });

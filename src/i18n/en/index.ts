@@ -10,6 +10,7 @@ import { home } from "./home";
 import { navigation } from "./navigation";
 import { notifications } from "./notifications";
 import { payroll } from "./payroll";
+import { photos } from "./photos";
 import { picker } from "./picker";
 import { privacy } from "./privacy";
 import { records } from "./records";
@@ -31,6 +32,7 @@ export const en = {
   navigation,
   notifications,
   payroll,
+  photos,
   picker,
   privacy,
   records,
