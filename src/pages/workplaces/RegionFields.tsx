@@ -21,6 +21,11 @@ interface RegionValues {
   currency: string;
 }
 
+interface Props<Values> {
+  form: Form<Values>;
+  disabled?: boolean;
+}
+
 function formatUtcOffset(offsetMinutes: number): string {
   const hours = Math.floor(Math.abs(offsetMinutes) / 60);
   const minutes = Math.abs(offsetMinutes) % 60;
@@ -37,11 +42,7 @@ function createTimeZoneOption({ name, label, utcOffsetMinutes }: TimeZoneOption)
 }
 
 /** The time zone and currency fields, whose choices come from the server. */
-export function RegionFields<Values extends RegionValues>({
-  form,
-}: {
-  form: Form<Values>;
-}): ReactNode {
+export function RegionFields<Values extends RegionValues>(props: Props<Values>): ReactNode {
   const query = useQuery({ ...getWorkplaceOptionsOptions(), meta: { persist: false } });
   const skeleton = (
     <SkeletonGroup>
@@ -56,16 +57,17 @@ export function RegionFields<Values extends RegionValues>({
 
   return (
     <QueryState query={query} skeleton={skeleton}>
-      {(options) => <RegionSelects form={form} {...options} />}
+      {(options) => <RegionSelects {...props} {...options} />}
     </QueryState>
   );
 }
 
 function RegionSelects<Values extends RegionValues>({
   form,
+  disabled,
   timeZones,
   currencies,
-}: WorkplaceOptionsResponse & { form: Form<Values> }): ReactNode {
+}: WorkplaceOptionsResponse & Props<Values>): ReactNode {
   const { t } = useTranslation();
   const timeZoneOptions = useMemo(() => timeZones.map(createTimeZoneOption), [timeZones]);
   const currencyOptions = useMemo(
@@ -84,6 +86,7 @@ function RegionSelects<Values extends RegionValues>({
         icon={Global}
         options={timeZoneOptions}
         searchable
+        disabled={disabled}
       />
       <FormSelectField
         form={form}
@@ -93,6 +96,7 @@ function RegionSelects<Values extends RegionValues>({
         icon={Money}
         options={currencyOptions}
         searchable
+        disabled={disabled}
       />
     </>
   );
