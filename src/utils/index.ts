@@ -7,3 +7,4 @@ export * from "./money";
 export * from "./number";
 export * from "./text";
 export * from "./timestamp";
+export * from "./validation";

@@ -50,3 +50,8 @@ export function parseDecimal(text: string): number | null {
   const hundredths = parseScaledInteger(text, 2);
   return hundredths === null ? null : hundredths / 100;
 }
+
+/** Parses a typed, non-negative whole number. */
+export function parseInteger(text: string): number | null {
+  return parseScaledInteger(text, 0);
+}

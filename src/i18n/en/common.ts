@@ -45,6 +45,17 @@ export const common = {
     minutes_one: "{{count}} minute",
     minutes_other: "{{count}} minutes",
   },
+  validation: {
+    tooShort_one: "Write at least {{count}} character.",
+    tooShort_other: "Write at least {{count}} characters.",
+    tooLong_one: "Keep it to {{count, number}} character.",
+    tooLong_other: "Keep it to {{count, number}} characters or fewer.",
+    integer: "Enter a whole number from {{min}} to {{max}}.",
+    amountRequired: "Enter an amount.",
+    amountFormat: "Enter an amount like {{example}}.",
+    amountMin: "Enter at least {{min}}.",
+    amountMax: "Enter no more than {{max}}.",
+  },
   offline: {
     banner: "You’re offline. This may be out of date.",
     title: "You’re offline",
