@@ -1,9 +1,42 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { CloudCross } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Header, Screen } from "../../components";
+import { Banner, QueryState, Screen } from "../../components";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useClockQuery } from "../../services/taps/useClock";
+import { ClockCard, ClockCardSkeleton } from "./clock/ClockCard";
+import { ClockNotices } from "./clock/ClockNotices";
+import { EstimateRow } from "./EstimateRow";
+import { HomeDateRow, HomeHeader } from "./HomeHeader";
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen header={<Header title={t("navigation.Home")} />} />;
+  const queryClient = useQueryClient();
+  const clockQuery = useClockQuery();
+  const isOnline = useIsOnline();
+
+  // Notices go under the clock, so that the button never moves under the worker's thumb.
+  return (
+    <Screen
+      header={<HomeHeader />}
+      offlineBanner={false}
+      onRefresh={() => queryClient.refetchQueries({ type: "active" })}
+    >
+      <HomeDateRow />
+      <QueryState query={clockQuery} skeleton={<ClockCardSkeleton />}>
+        {(clock) => (
+          <>
+            <ClockCard clock={clock} />
+            <ClockNotices clock={clock} />
+            {!isOnline && clock.pendingTaps.length === 0 && (
+              <Banner icon={CloudCross} message={t("home.sync.offline")} />
+            )}
+          </>
+        )}
+      </QueryState>
+      <EstimateRow />
+    </Screen>
+  );
 }

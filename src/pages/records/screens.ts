@@ -1,1 +1,4 @@
-export const recordsScreens = {};
+import { DayDetailScreen } from "./day/DayDetailScreen";
+import { MemberRecordsScreen } from "./RecordsScreen";
+
+export const recordsScreens = { DayDetail: DayDetailScreen, MemberRecords: MemberRecordsScreen };

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Avatar, Header, Row, Text } from "../../components";
+import { useCurrentUser } from "../../services/session/AccountProvider";
+import { useToday } from "../../services/taps/useClock";
+import { sizes, spacing } from "../../theme";
+import { formatDate } from "../../utils";
+import { WorkplaceSwitcher } from "../workplaces/WorkplaceSwitcher";
+
+/** The `header` of the worker's and the admin's Home. */
+export function HomeHeader(): ReactNode {
+  const { t } = useTranslation();
+  const { displayName } = useCurrentUser();
+  const [firstName = displayName] = displayName.split(/\s+/);
+  return (
+    <Header
+      title={t("home.greeting", { name: firstName })}
+      leading={<Avatar name={displayName} size={52} />}
+      status={<WorkplaceSwitcher />}
+    />
+  );
+}
+
+/** The first row of both Homes. */
+export function HomeDateRow(): ReactNode {
+  const today = useToday();
+  return (
+    <Row wrap gap="xs" justify="space-between" style={styles.dateRow}>
+      <Text variant="label" color="secondary">
+        {formatDate(today, "weekdayLong")}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  dateRow: {
+    minHeight: sizes.touchTarget,
+    alignContent: "center",
+    marginBottom: -spacing.xs,
+    paddingLeft: spacing.xs,
+  },
+});

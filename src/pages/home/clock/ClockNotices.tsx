@@ -1,0 +1,98 @@
+import { useNavigation } from "@react-navigation/native";
+import { CloudChange, CloudCross, Warning2 } from "iconsax-react-nativejs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ShiftResponse, TapConflictResponse } from "../../../api/generated/types.gen";
+import { Banner } from "../../../components";
+import { useIsOnline } from "../../../hooks/useIsOnline";
+import { isShiftOverdue } from "../../../services/taps/clockState";
+import type { Clock } from "../../../services/taps/useClock";
+import { useLiveValue } from "../../../services/taps/useLiveValue";
+import { formatDate, formatDateTime, formatDuration, formatTime } from "../../../utils";
+import { getConflictReasonText } from "../../records/conflictText";
+import { RejectedTapBanners } from "./RejectedTapBanners";
+import { useIsSyncDelayed } from "./useIsSyncDelayed";
+
+/** Of each kind. Records lists them all, and the next one moves up when one is settled. */
+const MAX_BANNER_COUNT = 2;
+
+/** What the worker should know or fix about their taps. Renders nothing when all is well. */
+export function ClockNotices({ clock }: { clock: Clock }): ReactNode {
+  const { flaggedShifts, openShift, conflicts } = clock.state.status;
+  // The open shift can pass 16 hours, or be ended by a queued tap, after the status was read.
+  const isOverdue = useLiveValue(() => isShiftOverdue(clock.state, clock.getNow()));
+  const endedFlaggedShifts = flaggedShifts.filter((shift) => shift.end !== null);
+  return (
+    <>
+      {isOverdue && openShift && <FlaggedShiftBanner shift={openShift} />}
+      {endedFlaggedShifts.slice(-MAX_BANNER_COUNT).map((shift) => (
+        <FlaggedShiftBanner key={shift.id} shift={shift} />
+      ))}
+      {conflicts.slice(-MAX_BANNER_COUNT).map((conflict) => (
+        <ConflictBanner key={conflict.id} conflict={conflict} />
+      ))}
+      <RejectedTapBanners />
+      <SyncBanner clock={clock} />
+    </>
+  );
+}
+
+function FlaggedShiftBanner({ shift }: { shift: ShiftResponse }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const message =
+    shift.minutes === null
+      ? t("home.flaggedShift.openMessage", { start: formatDateTime(shift.start, "weekdayShort") })
+      : t("home.flaggedShift.endedMessage", {
+          date: formatDate(shift.date, "weekdayShort"),
+          duration: formatDuration(shift.minutes),
+        });
+  return (
+    <Banner
+      tone="danger"
+      icon={Warning2}
+      title={t(shift.end ? "home.flaggedShift.endedTitle" : "home.flaggedShift.openTitle")}
+      message={message}
+      action={{
+        label: t("home.review"),
+        onPress: () => navigation.navigate("DayDetail", { date: shift.date }),
+      }}
+    />
+  );
+}
+
+function ConflictBanner({ conflict }: { conflict: TapConflictResponse }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Banner
+      tone="danger"
+      icon={Warning2}
+      title={t(`home.notRecorded.${conflict.type}`, {
+        time: formatDateTime(conflict.effectiveTime, "short"),
+      })}
+      message={getConflictReasonText(conflict)}
+      action={{
+        label: t("home.review"),
+        onPress: () => navigation.navigate("DayDetail", { date: conflict.date }),
+      }}
+    />
+  );
+}
+
+function SyncBanner({ clock }: { clock: Clock }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isSyncDelayed = useIsSyncDelayed(clock);
+  const [firstTap] = clock.pendingTaps;
+  const count = clock.pendingTaps.length;
+  if (!firstTap || !isSyncDelayed) return null;
+  if (isOnline) return <Banner icon={CloudChange} message={t("home.sync.delayed", { count })} />;
+
+  const message =
+    count === 1
+      ? t(`home.sync.offlineTap.${firstTap.type}`, { time: formatTime(firstTap.time.timestamp) })
+      : t("home.sync.offlineTaps", { count });
+  return <Banner icon={CloudCross} message={message} />;
+}
