@@ -1,1 +1,3 @@
-export const pickerScreens = {};
+import { PickerScreen } from "./PickerScreen";
+
+export const pickerScreens = { Picker: PickerScreen };

@@ -1,1 +1,4 @@
-export const supportScreens = {};
+import { InquiryFormScreen } from "./InquiryFormScreen";
+import { SupportScreen } from "./SupportScreen";
+
+export const supportScreens = { Support: SupportScreen, InquiryForm: InquiryFormScreen };

@@ -1,0 +1,44 @@
+import { MessageQuestion, User, Warning2 } from "iconsax-react-nativejs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { InquiryResponse } from "../../api/generated/types.gen";
+import { Card, IconTile, Pill, Row, Stack, Text } from "../../components";
+import { createTimestamp, formatDate } from "../../utils";
+
+const CATEGORY_ICONS = { bug: Warning2, account: User, other: MessageQuestion };
+
+/** An inquiry belongs to no workplace, so its dates are those of the phone's zone. */
+function formatPhoneDate(timestamp: string): string {
+  const instant = new Date(timestamp);
+  return formatDate(createTimestamp(instant, -instant.getTimezoneOffset()));
+}
+
+export function InquiryCard({ inquiry }: { inquiry: InquiryResponse }): ReactNode {
+  const { t } = useTranslation();
+  const { category, status, answer, answeredAt } = inquiry;
+  return (
+    <Card>
+      <Row>
+        <IconTile icon={CATEGORY_ICONS[category]} />
+        <Stack fill gap="none">
+          <Text variant="rowTitle">{t(`support.categories.${category}`)}</Text>
+          <Text variant="meta">{formatPhoneDate(inquiry.createdAt)}</Text>
+        </Stack>
+        <Pill
+          tone={status === "answered" ? "success" : "info"}
+          label={t(`support.statuses.${status}`)}
+        />
+      </Row>
+      <Text selectable>{inquiry.body}</Text>
+      {answeredAt && (
+        <Card variant="inset" gap="xs">
+          <Text variant="caption">
+            {t("support.answeredOn", { date: formatPhoneDate(answeredAt) })}
+          </Text>
+          <Text selectable>{answer}</Text>
+        </Card>
+      )}
+    </Card>
+  );
+}
