@@ -1,1 +1,7 @@
-export const notificationsScreens = {};
+import { InboxScreen } from "./InboxScreen";
+import { NotificationSettingsScreen } from "./NotificationSettingsScreen";
+
+export const notificationsScreens = {
+  Notifications: InboxScreen,
+  NotificationSettings: NotificationSettingsScreen,
+};

@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import { Notification, Setting4 } from "iconsax-react-nativejs";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState, Header, IconButton, ListScreen, SectionTitle, Stack } from "../../components";
+import { useInboxQuery, useMarkAllRead } from "../../services/notifications/inbox";
+import { useOpenNotification } from "../../services/notifications/useOpenNotification";
+import { useAccount } from "../../services/session/AccountProvider";
+import { buildInboxEntries, type InboxEntry } from "./inboxEntries";
+import { NotificationCard } from "./NotificationCard";
+import { PermissionPrompt } from "./PermissionCard";
+
+export function InboxScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { memberships } = useAccount();
+  const query = useInboxQuery();
+  const unreadCount = query.data?.unreadCount;
+  const markAllRead = useMarkAllRead();
+  const openNotification = useOpenNotification();
+  const entries = buildInboxEntries(query.data?.items ?? []);
+  const markAllAction = { label: t("notifications.markAllRead"), onPress: markAllRead };
+
+  function renderEntry({ dayLabel, ...entry }: InboxEntry, index: number): ReactElement {
+    return (
+      <Stack>
+        {dayLabel && (
+          <SectionTitle
+            title={dayLabel}
+            action={index === 0 && unreadCount ? markAllAction : undefined}
+          />
+        )}
+        <NotificationCard
+          {...entry}
+          showsWorkplace={memberships.length > 1}
+          onPress={() => openNotification(entry.notification.target)}
+        />
+      </Stack>
+    );
+  }
+
+  return (
+    <ListScreen
+      header={<InboxHeader unreadCount={unreadCount} />}
+      query={query}
+      items={entries}
+      getKey={({ notification }) => notification.id}
+      renderItem={renderEntry}
+      listHeader={<PermissionPrompt />}
+      empty={
+        <EmptyState
+          icon={Notification}
+          title={t("notifications.empty.title")}
+          message={t("notifications.empty.message")}
+        />
+      }
+    />
+  );
+}
+
+function InboxHeader({ unreadCount }: { unreadCount: number | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Header
+      title={t("notifications.title")}
+      status={unreadCount !== undefined && t("notifications.unreadCount", { count: unreadCount })}
+      trailing={
+        <IconButton
+          icon={Setting4}
+          label={t("notifications.settings.open")}
+          onPress={() => navigation.navigate("NotificationSettings")}
+        />
+      }
+    />
+  );
+}

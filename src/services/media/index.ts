@@ -1,0 +1,3 @@
+export * from "./mediaFiles";
+export * from "./uploadImage";
+export * from "./useUploadImage";
