@@ -13,6 +13,7 @@ import {
 
 /** All interfaces, so that a phone on the same network reaches the server. */
 const SERVER_HOST = "0.0.0.0";
+const PARENT_CHECK_INTERVAL_MS = 500;
 
 const children: ChildProcess[] = [];
 
@@ -60,6 +61,17 @@ async function stopAll(exitCode: number): Promise<never> {
   process.exit();
 }
 
+function stopAllOnTermination(): void {
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
+    process.on(signal, () => void stopAll(0));
+  }
+  // A signal sent to npm alone ends only the shell between npm and this process.
+  const parentPid = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentPid) void stopAll(0);
+  }, PARENT_CHECK_INTERVAL_MS);
+}
+
 /** Ties the session's lifetime to `child`, and resolves once it serves `url`. */
 async function superviseProcess(child: ChildProcess, url: string): Promise<void> {
   children.push(child);
@@ -86,9 +98,7 @@ async function main(): Promise<void> {
   }
   await checkServerPackages();
 
-  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
-    process.on(signal, () => void stopAll(0));
-  }
+  stopAllOnTermination();
 
   // The server prints the test logins, or explains an unreachable PostgreSQL. It also receives
   // this script's arguments, as in `npm run dev -- --reset`.
