@@ -1,0 +1,53 @@
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
+import { Calendar } from "iconsax-react-nativejs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { invalidateTags } from "../../../api/queryClient";
+import { Header, ListRow, QueryState, RowGroup, Screen, SkeletonCards } from "../../../components";
+import { RecentHistory } from "../history/RecentHistory";
+import { useMemberQuery } from "../queries";
+import { RateCard } from "../rates/RateCard";
+import { AccessSection } from "./AccessSection";
+import { ProfileCard } from "./ProfileCard";
+
+export function MemberScreen({ route }: StaticScreenProps<{ membershipId: string }>): ReactNode {
+  const { membershipId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const query = useMemberQuery(membershipId);
+  const { data } = query;
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={data?.displayName ?? t("team.member.title")}
+          status={data && t(`workplaces.roles.${data.active ? data.role : "former"}`)}
+        />
+      }
+      onRefresh={() => invalidateTags(queryClient, ["memberships", "attendance"])}
+    >
+      <QueryState query={query} skeleton={<SkeletonCards heights={[160, 150, 120]} />}>
+        {(member) => (
+          <>
+            <ProfileCard member={member} />
+            <RowGroup>
+              <ListRow
+                icon={Calendar}
+                title={t("team.member.records")}
+                subtitle={t("team.member.recordsDescription")}
+                onPress={() => navigation.navigate("MemberRecords", { membershipId })}
+              />
+            </RowGroup>
+            <RateCard member={member} />
+            <RecentHistory membershipId={membershipId} />
+            <AccessSection member={member} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
