@@ -25,9 +25,7 @@ export const team = {
       in: "Start not recorded · {{time}}",
       out: "End not recorded · {{time}}",
     },
-    missingRates_one: "{{count}} person has no hourly rate",
-    missingRates_other: "{{count}} people have no hourly rate",
-    missingRatesMessage: "Their pay can’t be estimated yet.",
+    missingRate: "No hourly rate yet",
   },
   checklist: {
     title: "Set up your workplace",
@@ -210,7 +208,6 @@ export const team = {
   },
   settings: {
     title: "Workplace settings",
-    general: "General",
     payroll: "Payroll",
     records: "Record keeping",
     labels: {

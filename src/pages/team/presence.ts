@@ -1,7 +1,17 @@
-import type { ShiftResponse } from "../../api/generated/types.gen";
+import type { RosterMemberResponse } from "../../api/generated/types.gen";
+import { i18n } from "../../i18n";
 import { formatDateTime, formatTime } from "../../utils";
 
-/** "9:02 AM", or "Tue 4:00 PM" for a shift that started before `today`. */
-export function formatShiftStart(shift: ShiftResponse, today: string): string {
-  return shift.date === today ? formatTime(shift.start) : formatDateTime(shift.start, "weekday");
+/** "Since 9:02 AM", "Since Tue 4:00 PM", "Ended 12:30 PM" or "No shift today". */
+export function describePresence(
+  { openShift, lastEndedAt }: RosterMemberResponse,
+  today: string,
+): string {
+  if (openShift) {
+    const { date, start } = openShift;
+    const time = date === today ? formatTime(start) : formatDateTime(start, "weekday");
+    return i18n.t("team.presence.since", { time });
+  }
+  if (lastEndedAt) return i18n.t("team.presence.ended", { time: formatTime(lastEndedAt) });
+  return i18n.t("team.presence.notIn");
 }

@@ -43,10 +43,14 @@ export function useMembersQuery(): UseQueryResult<MemberResponse[], unknown> {
   });
 }
 
-export function useHasOtherAdmin(): boolean {
+/** The current members other than the user; undefined until they have loaded. */
+export function useColleagues(): MemberResponse[] | undefined {
   const { id } = useMembership();
-  const { data: members = [] } = useMembersQuery();
-  return members.some((member) => member.id !== id && member.active && member.role === "admin");
+  return useMembersQuery().data?.filter((member) => member.active && member.id !== id);
+}
+
+export function useHasOtherAdmin(): boolean {
+  return useColleagues()?.some((member) => member.role === "admin") ?? false;
 }
 
 /** Starts from the member's row in the cached list, which lacks only the email. */

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import type { MemberDetailResponse } from "../../../api/generated/types.gen";
 import { Avatar, KeyValueRow, ListRow, RowGroup } from "../../../components";
-import { formatDate, formatTime } from "../../../utils";
-import { formatShiftStart } from "../presence";
+import { formatDate } from "../../../utils";
+import { describePresence } from "../presence";
 import { PresencePill } from "../PresencePill";
 import { useRosterMember, useRosterQuery } from "../queries";
 
@@ -13,14 +13,6 @@ export function ProfileCard({ member }: { member: MemberDetailResponse }): React
   const today = useRosterQuery().data?.today ?? "";
   const presence = useRosterMember(member.id);
 
-  function getPresenceText(): string | undefined {
-    if (!presence) return undefined;
-    const { openShift, lastEndedAt } = presence;
-    if (openShift) return t("team.presence.since", { time: formatShiftStart(openShift, today) });
-    if (lastEndedAt) return t("team.presence.ended", { time: formatTime(lastEndedAt) });
-    return t("team.presence.notIn");
-  }
-
   return (
     <RowGroup>
       <ListRow
@@ -28,7 +20,7 @@ export function ProfileCard({ member }: { member: MemberDetailResponse }): React
           <Avatar name={member.displayName} size={52} tone={member.active ? undefined : "neutral"} />
         }
         title={member.displayName}
-        subtitle={getPresenceText()}
+        subtitle={presence && describePresence(presence, today)}
         status={presence && <PresencePill openShift={presence.openShift} />}
       />
       {member.email !== null && <KeyValueRow label={t("team.member.email")} value={member.email} />}
