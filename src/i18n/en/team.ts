@@ -152,8 +152,6 @@ export const team = {
         "As the only administrator you can set your own rate. The history will say that you did.",
       submit: "Save rate",
       saved: "Rate saved",
-      invalid: "Enter an amount above zero, like {{example}}.",
-      tooHigh: "That’s more than {{amount}}.",
     },
     backdate: {
       title: "Backdate this rate?",
@@ -232,7 +230,6 @@ export const team = {
     retentionHint:
       "How long work records stay after someone deletes their account. Check what your local law requires.",
     overtimeInvalid: "Enter between 1 and 168 hours.",
-    retentionInvalid: "Enter between {{min}} days (2 years) and {{max}} days.",
     submit: "Save changes",
     saved: "Workplace settings saved",
   },

@@ -1,9 +1,37 @@
+import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
-import { Header, Screen } from "../../components";
+import { Screen } from "../../components";
+import { InviteCard } from "../team/InviteCard";
+import { useColleagues } from "../team/queries";
+import { AttentionSection } from "./admin/AttentionSection";
+import { OffSection } from "./admin/OffSection";
+import { OwnTimeSection } from "./admin/OwnTimeSection";
+import { SetupChecklist } from "./admin/SetupChecklist";
+import { WorkingSection } from "./admin/WorkingSection";
+import { HomeDateRow, HomeHeader } from "./HomeHeader";
+
+/** With more colleagues than this, the invite code is on the Workers tab only. */
+const SMALL_TEAM_COLLEAGUE_COUNT = 3;
 
 export function AdminHomeScreen(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen header={<Header title={t("navigation.Home")} />} />;
+  const queryClient = useQueryClient();
+  const colleagueCount = useColleagues()?.length ?? Infinity;
+  const isAlone = colleagueCount === 0;
+
+  return (
+    <Screen
+      header={<HomeHeader />}
+      onRefresh={() => queryClient.refetchQueries({ type: "active" })}
+    >
+      <HomeDateRow />
+      {isAlone && <InviteCard />}
+      <SetupChecklist />
+      <WorkingSection />
+      <AttentionSection />
+      <OwnTimeSection />
+      <OffSection />
+      {!isAlone && colleagueCount <= SMALL_TEAM_COLLEAGUE_COUNT && <InviteCard />}
+    </Screen>
+  );
 }

@@ -19,15 +19,16 @@ import {
   Text,
 } from "../../components";
 import { useDevice } from "../../device";
-import { useNow } from "../../hooks/useNow";
 import { useMembership } from "../../services/session/AccountProvider";
+import { useLiveValue } from "../../services/taps/useLiveValue";
 import { formatDateTime } from "../../utils";
 
 export function InviteCard(): ReactNode {
   const { t } = useTranslation();
   const { workplace } = useMembership();
   const { sharing } = useDevice();
-  const now = useNow();
+  const { inviteCode: code, inviteExpiresAt } = workplace;
+  const isExpired = useLiveValue(() => Date.parse(inviteExpiresAt ?? "") <= Date.now());
   const [isConfirming, setIsConfirming] = useState(false);
   const regeneration = useMutation({
     ...regenerateInviteCodeMutation(),
@@ -38,9 +39,7 @@ export function InviteCard(): ReactNode {
     },
   });
 
-  const { inviteCode: code, inviteExpiresAt } = workplace;
   if (code === null || inviteExpiresAt === null) return null;
-  const isExpired = Date.parse(inviteExpiresAt) <= now;
   const time = formatDateTime(inviteExpiresAt, "weekdayShort");
   const regenerationError = regeneration.isError ? getErrorMessage(regeneration.error) : null;
 

@@ -3,6 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import { object } from "yup";
 
 import { setRateMutation } from "../../../api/generated/@tanstack/react-query.gen";
 import {
@@ -21,9 +22,9 @@ import {
   useUnsavedChanges,
 } from "../../../components";
 import { useMembership } from "../../../services/session/AccountProvider";
-import { formatDate, formatMoney, getCurrencySymbol, getToday, parseMoney } from "../../../utils";
+import { createMoneySchema, formatDate, formatMoney, getCurrencySymbol, getToday, parseMoney } from "../../../utils";
 import { RATE_TAGS, useMemberQuery, useRatesQuery } from "../queries";
-import { createRateSchema, describeRateOverlap } from "./rateRules";
+import { describeRateOverlap } from "./describeRateOverlap";
 
 export function RateFormScreen({ route }: StaticScreenProps<{ membershipId: string }>): ReactNode {
   const { membershipId } = route.params;
@@ -38,8 +39,8 @@ export function RateFormScreen({ route }: StaticScreenProps<{ membershipId: stri
 
   const form = useForm({
     initialValues: { hourlyRate: "", effectiveDate: today },
-    validationSchema: createRateSchema(workplace),
-    onSubmit: async ({ hourlyRate, effectiveDate }) => {
+    validationSchema: object({ hourlyRate: createMoneySchema(workplace) }),
+    async onSubmit({ hourlyRate, effectiveDate }) {
       if (effectiveDate < today && !isConfirming) {
         Keyboard.dismiss();
         return setIsConfirming(true);

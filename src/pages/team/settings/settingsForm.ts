@@ -3,12 +3,12 @@ import { object, string, type Schema } from "yup";
 import type { WorkplaceResponse, WorkplaceSettings } from "../../../api/generated/types.gen";
 import { i18n } from "../../../i18n";
 import {
+  createIntegerSchema,
   formatDecimalInput,
-  formatNumber,
   getFirstWeekday,
   listWeekdayNames,
   parseDecimal,
-  parseScaledInteger,
+  parseInteger,
 } from "../../../utils";
 import { createNameSchema } from "../../auth/schemas";
 
@@ -50,7 +50,7 @@ function parseSettings({ overtimeHours, ...values }: SettingsValues): WorkplaceS
     ...values,
     overtimeThresholdMinutes: Math.round((parseDecimal(overtimeHours) ?? 0) * 60),
     weekStartDay: Number(values.weekStartDay),
-    retentionDays: parseScaledInteger(values.retentionDays, 0),
+    retentionDays: parseInteger(values.retentionDays),
   };
 }
 
@@ -67,22 +67,19 @@ export function getChangedSettings(
   );
 }
 
-function isInRange(value: number | null, min: number, max: number): boolean {
-  return value !== null && value >= min && value <= max;
+function isValidOvertime(text = ""): boolean {
+  const hours = parseDecimal(text);
+  return hours !== null && hours >= 1 && hours <= HOURS_PER_WEEK;
 }
 
 export function createSettingsSchema(): Schema {
-  const retentionMessage = i18n.t("team.settings.retentionInvalid", {
-    min: formatNumber(MIN_RETENTION_DAYS),
-    max: formatNumber(MAX_RETENTION_DAYS),
-  });
   return object({
     name: createNameSchema(i18n.t("workplaces.create.nameRequired")),
-    overtimeHours: string().test("range", i18n.t("team.settings.overtimeInvalid"), (text = "") =>
-      isInRange(parseDecimal(text), 1, HOURS_PER_WEEK),
-    ),
-    retentionDays: string().test("range", retentionMessage, (text = "") =>
-      isInRange(parseScaledInteger(text, 0), MIN_RETENTION_DAYS, MAX_RETENTION_DAYS),
-    ),
+    overtimeHours: string().test("range", i18n.t("team.settings.overtimeInvalid"), isValidOvertime),
+    retentionDays: createIntegerSchema({
+      min: MIN_RETENTION_DAYS,
+      max: MAX_RETENTION_DAYS,
+      requiredMessage: i18n.t("api.fieldErrors.required"),
+    }),
   });
 }

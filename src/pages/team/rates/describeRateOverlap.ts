@@ -1,32 +1,6 @@
-import { object, string, type Schema } from "yup";
-
 import type { RateResponse } from "../../../api/generated/types.gen";
 import { i18n } from "../../../i18n";
-import {
-  formatDate,
-  formatMoney,
-  formatMoneyInput,
-  parseMoney,
-  type Currency,
-} from "../../../utils";
-
-const MAX_HOURLY_RATE = 1_000_000_000;
-const EXAMPLE_HOURLY_RATE = 1850;
-
-export function createRateSchema(currency: Currency): Schema {
-  const example = formatMoneyInput(EXAMPLE_HOURLY_RATE, currency);
-  const amount = formatMoney(MAX_HOURLY_RATE, currency);
-  const parseRate = (text = ""): number => parseMoney(text, currency) ?? 0;
-  return object({
-    hourlyRate: string()
-      .test("min", i18n.t("team.rates.form.invalid", { example }), (text) => parseRate(text) > 0)
-      .test(
-        "max",
-        i18n.t("team.rates.form.tooHigh", { amount }),
-        (text) => parseRate(text) <= MAX_HOURLY_RATE,
-      ),
-  });
-}
+import { formatDate, formatMoney, type Currency } from "../../../utils";
 
 /** Says how a rate from `effectiveDate` meets the existing `rates`, which are newest first. */
 export function describeRateOverlap(
