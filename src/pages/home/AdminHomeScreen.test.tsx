@@ -53,7 +53,7 @@ describe("roster", () => {
 
     act(() => getSocket().receiveEvent("data:changed", { tags: ["attendance"] }));
 
-    expect(await screen.findByText("Ended 12:30 PM")).toBeOnTheScreen();
+    expect(await screen.findByText("Ended 12:30")).toBeOnTheScreen();
     expect(screen.getByText("Nobody is working right now")).toBeOnTheScreen();
   });
 
@@ -111,7 +111,7 @@ describe("needs attention", () => {
     mockRoster({ conflicts: [{ ...conflict, displayName: "Jun Lee" }] });
     const { user, navigationActions } = await renderHome();
 
-    await user.press(await screen.findByText("End not recorded · Jan 19, 5:00 PM"));
+    await user.press(await screen.findByText("End not recorded · Jan 19, 17:00"));
 
     expect(navigationActions).toMatchObject([dayDetail]);
   });

@@ -7,7 +7,6 @@ import { useTranslation } from "react-i18next";
 import { Header, MenuRow, RowGroup, Screen, SectionTitle, Text } from "../../components";
 import { useAccount } from "../../services/session/AccountProvider";
 import { useAppearance } from "../../theme";
-import { WorkplaceMenu } from "../team/WorkplaceMenu";
 import { ProfileSummary } from "./ProfileSummary";
 import { SignOutRows } from "./SignOutRows";
 
@@ -69,8 +68,6 @@ function SettingsMenu(): ReactNode {
           onPress={() => navigation.navigate("Appearance")}
         />
       </RowGroup>
-
-      {membership && <WorkplaceMenu />}
 
       <SignOutRows />
       <Text variant="caption" align="center">

@@ -46,7 +46,10 @@ export function InviteCard(): ReactNode {
   const regenerateCode = (): void => regeneration.mutate({ query: { workplaceId: workplace.id } });
   const showFailure = (): void => showToast({ type: "error", title: t("team.invite.shareFailed") });
   const copyCode = (): void =>
-    void setStringAsync(code).then(() => showToast({ title: t("team.invite.copied") }), showFailure);
+    void setStringAsync(code).then(
+      () => showToast({ title: t("team.invite.copied") }),
+      showFailure,
+    );
   const shareCode = (): void =>
     void sharing
       .shareText(t("team.invite.shareText", { workplace: workplace.name, code, time }))
@@ -58,7 +61,11 @@ export function InviteCard(): ReactNode {
         <Stack gap="xs">
           <Text variant="meta">{t("team.invite.title")}</Text>
           <Text variant="heading">{t("team.invite.expired")}</Text>
-          <Text variant="meta" color={regenerationError ? "danger" : "secondary"} aria-live="polite">
+          <Text
+            variant="meta"
+            color={regenerationError ? "danger" : "secondary"}
+            aria-live="polite"
+          >
             {regenerationError ?? t("team.invite.expiredMessage")}
           </Text>
         </Stack>

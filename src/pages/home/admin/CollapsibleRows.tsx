@@ -4,7 +4,10 @@ import { useTranslation } from "react-i18next";
 import { RowGroup, TextLink } from "../../../components";
 
 /** A `RowGroup` that shows its first `limit` rows until it is expanded. */
-export function CollapsibleRows({ limit, children }: PropsWithChildren<{ limit: number }>): ReactNode {
+export function CollapsibleRows({
+  limit,
+  children,
+}: PropsWithChildren<{ limit: number }>): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const rows = Children.toArray(children);

@@ -79,7 +79,13 @@ export function SetupChecklist(): ReactNode {
               subtitle={t("team.checklist.done")}
             />
           ) : (
-            <ListRow key={title} icon={icon} title={title} subtitle={description} onPress={onPress} />
+            <ListRow
+              key={title}
+              icon={icon}
+              title={title}
+              subtitle={description}
+              onPress={onPress}
+            />
           ),
         )}
       </DividedRows>

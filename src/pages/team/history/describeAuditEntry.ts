@@ -107,8 +107,10 @@ function listLines(entry: AuditEntryResponse, currency: Currency): OptionalLine[
       return describeCorrection(entry);
     case "contract_sent":
     case "contract_withdrawn":
-    case "contract_signed":
-      return [i18n.t("team.history.version", { version: after.version ?? before.version })];
+    case "contract_signed": {
+      const version = after.version ?? before.version;
+      return version ? [i18n.t("team.history.version", { version })] : [];
+    }
     case "month_closed":
     case "month_reopened": {
       const month = after.month ?? before.month;

@@ -6,7 +6,7 @@ import { describeAuditEntry } from "./describeAuditEntry";
 import { HistoryScreen } from "./HistoryScreen";
 
 const SHIFT = { start: "2027-01-13T09:10:00-05:00", end: "2027-01-13T12:30:00-05:00" };
-const SHIFT_TEXT = "Jan 13, 9:10 AM – 12:30 PM";
+const SHIFT_TEXT = "Jan 13, 09:10 – 12:30";
 
 it.each([
   ["member_joined", {}, { role: "worker" }, ["Worker"]],
@@ -30,7 +30,7 @@ it.each([
     "correction_rejected",
     { start: SHIFT.start, end: null },
     { ...SHIFT, note: "You left at noon." },
-    ["Original: Jan 13, from 9:10 AM", `Proposed: ${SHIFT_TEXT}`, "“You left at noon.”"],
+    ["Original: Jan 13, from 09:10", `Proposed: ${SHIFT_TEXT}`, "“You left at noon.”"],
   ],
   ["contract_signed", {}, { version: 2 }, ["Version 2"]],
   ["month_reopened", {}, { month: "2026-12" }, ["December 2026"]],
@@ -38,7 +38,7 @@ it.each([
     "settings_changed",
     { weekStartDay: 0, nightStart: "22:00:00" },
     { weekStartDay: 6, nightStart: "23:00:00" },
-    ["Night starts: 10:00 PM → 11:00 PM", "Week starts on: Monday → Sunday"],
+    ["Night starts: 22:00 → 23:00", "Week starts on: Monday → Sunday"],
   ],
 ])("describes %s", (action, before, after, expected) => {
   const entry = createAuditEntry({ action, before, after });

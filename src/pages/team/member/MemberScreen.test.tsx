@@ -1,6 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createAdminMe, createErrorResponse, getButton, mockApi, renderScreen } from "../../../testing";
+import {
+  createAdminMe,
+  createErrorResponse,
+  getButton,
+  mockApi,
+  renderScreen,
+} from "../../../testing";
 import {
   createMember,
   createRosterMember,

@@ -17,7 +17,11 @@ export function ProfileCard({ member }: { member: MemberDetailResponse }): React
     <RowGroup>
       <ListRow
         leading={
-          <Avatar name={member.displayName} size={52} tone={member.active ? undefined : "neutral"} />
+          <Avatar
+            name={member.displayName}
+            size={52}
+            tone={member.active ? undefined : "neutral"}
+          />
         }
         title={member.displayName}
         subtitle={presence && describePresence(presence, today)}

@@ -22,7 +22,14 @@ import {
   useUnsavedChanges,
 } from "../../../components";
 import { useMembership } from "../../../services/session/AccountProvider";
-import { createMoneySchema, formatDate, formatMoney, getCurrencySymbol, getToday, parseMoney } from "../../../utils";
+import {
+  createMoneySchema,
+  formatDate,
+  formatMoney,
+  getCurrencySymbol,
+  getToday,
+  parseMoney,
+} from "../../../utils";
 import { RATE_TAGS, useMemberQuery, useRatesQuery } from "../queries";
 import { describeRateOverlap } from "./describeRateOverlap";
 

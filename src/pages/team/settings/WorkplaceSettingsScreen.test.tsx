@@ -15,7 +15,10 @@ const SAVE = "PATCH /workplaces/settings";
 
 async function renderSettings({ hasShifts = true } = {}) {
   mockApi("GET /workplaces/settings", { ...createWorkplace(), hasShifts });
-  mockApi("GET /workplaces/options", { timeZones: [], currencies: [{ code: "EUR", name: "Euro" }] });
+  mockApi("GET /workplaces/options", {
+    timeZones: [],
+    currencies: [{ code: "EUR", name: "Euro" }],
+  });
   const { user } = await renderScreen(<WorkplaceSettingsScreen />, { me: createAdminMe() });
   await screen.findByText("Currency");
   return user;
