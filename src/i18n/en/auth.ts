@@ -50,8 +50,6 @@ export const auth = {
     emailRequired: "Enter your email address.",
     emailInvalid: "Enter an email address like you@example.com.",
     passwordRequired: "Enter your password.",
-    passwordTooShort: "Use at least {{count}} characters.",
-    tooLong: "Use {{count}} characters or fewer.",
     codeIncomplete: "Enter all 6 digits.",
     nameRequired: "Enter your name.",
   },

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, use, useRef } from "react";
+import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInput } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { object } from "yup";
 
 import { signIn } from "../../api/generated/sdk.gen";
@@ -28,14 +28,17 @@ import { SignInFooterContext } from "./SignInFooterContext";
 import type { CodePurpose } from "./VerifyCodeScreen";
 import { Welcome } from "./Welcome";
 
+/** The form is not centered, so that an error message moves nothing above it. */
+const TOP_SPACE_RATIO = 0.06;
+
 const validationSchema = object({ email: emailSchema, password: passwordSchema });
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { startSession, hasExpired } = useSessionState();
+  const { height } = useWindowDimensions();
   const { SignInFooter } = use(SignInFooterContext);
-  const passwordInput = useRef<TextInput>(null);
 
   const form = useForm<PasswordSignIn>({
     initialValues: { email: "", password: "" },
@@ -51,8 +54,8 @@ export function SignInScreen(): ReactNode {
   }
 
   return (
-    <Screen>
-      <Stack gap="lg" justify="center" style={styles.content}>
+    <Screen offlineBanner={false}>
+      <Stack gap="lg" style={{ paddingTop: height * TOP_SPACE_RATIO }}>
         <Welcome />
         {hasExpired && <Banner tone="info" message={t("auth.signIn.sessionExpired")} />}
         <Card>
@@ -60,10 +63,9 @@ export function SignInScreen(): ReactNode {
             form={form}
             returnKeyType="next"
             submitBehavior="submit"
-            onSubmitEditing={() => passwordInput.current?.focus()}
+            onSubmitEditing={() => form.focusField("password")}
           />
           <PasswordField
-            ref={passwordInput}
             form={form}
             name="password"
             label={t("auth.password")}
@@ -103,7 +105,6 @@ export function SignInScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
   // The link's touch target overlaps the gaps around it.
   forgotPassword: { alignSelf: "flex-end", marginVertical: -spacing.sm },
   createAccount: { columnGap: spacing.xs },

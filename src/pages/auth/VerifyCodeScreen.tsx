@@ -46,7 +46,7 @@ export function VerifyCodeScreen({ route }: StaticScreenProps<CodeParams>): Reac
   }
 
   return (
-    <Screen header={<Header title={t("auth.verifyCode.title")} />}>
+    <Screen offlineBanner={false} header={<Header title={t("auth.verifyCode.title")} />}>
       <Card gap="lg">
         <Text color="secondary">{t("auth.verifyCode.message", { email })}</Text>
         <CodeField

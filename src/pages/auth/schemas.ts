@@ -2,7 +2,7 @@ import { string, type StringSchema } from "yup";
 
 import { CODE_LENGTH } from "../../components";
 import { i18n } from "../../i18n";
-import { countCodePoints } from "../../utils";
+import { createTextSchema } from "../../utils";
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
@@ -25,11 +25,11 @@ export const passwordSchema = string().required(() => i18n.t("auth.validation.pa
 
 export const newPasswordSchema = string()
   .test({
-    message: () => i18n.t("auth.validation.passwordTooShort", { count: MIN_PASSWORD_LENGTH }),
+    message: () => i18n.t("common.validation.tooShort", { count: MIN_PASSWORD_LENGTH }),
     test: (password = "") => getPasswordLength(password) >= MIN_PASSWORD_LENGTH,
   })
   .test({
-    message: () => i18n.t("auth.validation.tooLong", { count: MAX_PASSWORD_LENGTH }),
+    message: () => i18n.t("common.validation.tooLong", { count: MAX_PASSWORD_LENGTH }),
     test: (password = "") => getPasswordLength(password) <= MAX_PASSWORD_LENGTH,
   });
 
@@ -39,11 +39,5 @@ export function createCodeSchema(incompleteMessage: string): StringSchema {
 
 /** The name of a person or a workplace. */
 export function createNameSchema(requiredMessage: string): StringSchema {
-  return string()
-    .trim()
-    .required(requiredMessage)
-    .test({
-      message: i18n.t("auth.validation.tooLong", { count: MAX_NAME_LENGTH }),
-      test: (name = "") => countCodePoints(name) <= MAX_NAME_LENGTH,
-    });
+  return createTextSchema({ maxLength: MAX_NAME_LENGTH, requiredMessage });
 }

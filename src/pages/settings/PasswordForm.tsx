@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { type ReactNode, useRef } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
 import { object, string } from "yup";
 
 import { hasErrorCode } from "../../api/ApiError";
@@ -28,7 +27,6 @@ interface Props {
 export function PasswordForm({ needsCurrentPassword, onVerificationExpired }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const newPasswordInput = useRef<TextInput>(null);
 
   const mutation = useMutation({
     ...setPasswordMutation(),
@@ -62,11 +60,10 @@ export function PasswordForm({ needsCurrentPassword, onVerificationExpired }: Pr
           label={t("settings.password.current")}
           returnKeyType="next"
           submitBehavior="submit"
-          onSubmitEditing={() => newPasswordInput.current?.focus()}
+          onSubmitEditing={() => form.focusField("password")}
         />
       )}
       <PasswordField
-        ref={newPasswordInput}
         form={form}
         name="password"
         label={t("settings.password.new")}
