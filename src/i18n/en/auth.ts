@@ -50,6 +50,7 @@ export const auth = {
     emailRequired: "Enter your email address.",
     emailInvalid: "Enter an email address like you@example.com.",
     passwordRequired: "Enter your password.",
+    passwordTooShort: "Use at least {{count}} characters.",
     codeIncomplete: "Enter all 6 digits.",
     nameRequired: "Enter your name.",
   },

@@ -1,5 +1,5 @@
 export const settings = {
-  sections: { account: "Account", preferences: "Preferences" },
+  sections: { account: "Account", preferences: "Preferences", help: "Help and privacy" },
   version: "Daymark {{version}}",
   profile: {
     title: "Profile",
@@ -28,7 +28,12 @@ export const settings = {
   signOut: {
     label: "Sign out",
     title: "Sign out?",
-    message: "Anything that hasn’t been sent yet stays on this phone until you sign in again.",
+    message: "You’ll need your password or an emailed code to sign in again.",
+  },
+  unsent: {
+    taps_one: "{{count}} clock tap hasn’t synced yet",
+    taps_other: "{{count}} clock taps haven’t synced yet",
+    notice: "Nothing is sent until you sign in again on this phone.",
   },
   signOutEverywhere: {
     label: "Sign out everywhere",

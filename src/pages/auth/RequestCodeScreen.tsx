@@ -42,7 +42,10 @@ export function RequestCodeScreen({ route }: StaticScreenProps<CodeParams>): Rea
   }
 
   return (
-    <Screen offlineBanner={false} header={<Header title={t(`auth.requestCode.${purpose}.title`)} />}>
+    <Screen
+      offlineBanner={false}
+      header={<Header title={t(`auth.requestCode.${purpose}.title`)} />}
+    >
       <Card gap="lg">
         <Text color="secondary">{t(`auth.requestCode.${purpose}.message`)}</Text>
         <EmailField form={form} autoFocus returnKeyType="send" onSubmitEditing={form.submit} />

@@ -25,7 +25,7 @@ export const passwordSchema = string().required(() => i18n.t("auth.validation.pa
 
 export const newPasswordSchema = string()
   .test({
-    message: () => i18n.t("common.validation.tooShort", { count: MIN_PASSWORD_LENGTH }),
+    message: () => i18n.t("auth.validation.passwordTooShort", { count: MIN_PASSWORD_LENGTH }),
     test: (password = "") => getPasswordLength(password) >= MIN_PASSWORD_LENGTH,
   })
   .test({

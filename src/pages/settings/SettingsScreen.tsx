@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import Constants from "expo-constants";
-import { Lock, Moon, Shop, User } from "iconsax-react-nativejs";
+import { Lock, MessageQuestion, Moon, Shop, User } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Header, MenuRow, RowGroup, Screen, SectionTitle, Text } from "../../components";
 import { useAccount } from "../../services/session/AccountProvider";
 import { useAppearance } from "../../theme";
+import { NotificationSettingsRow } from "../notifications/NotificationSettingsRow";
 import { ProfileSummary } from "./ProfileSummary";
 import { SignOutRows } from "./SignOutRows";
 
@@ -61,11 +62,21 @@ function SettingsMenu(): ReactNode {
 
       <SectionTitle title={t("settings.sections.preferences")} />
       <RowGroup>
+        <NotificationSettingsRow />
         <MenuRow
           icon={Moon}
           label={t("settings.appearance.title")}
           value={t(`settings.appearance.${preference}`)}
           onPress={() => navigation.navigate("Appearance")}
+        />
+      </RowGroup>
+
+      <SectionTitle title={t("settings.sections.help")} />
+      <RowGroup>
+        <MenuRow
+          icon={MessageQuestion}
+          label={t("support.title")}
+          onPress={() => navigation.navigate("Support")}
         />
       </RowGroup>
 

@@ -9,6 +9,7 @@ import { signOutEverywhere } from "../../api/generated/sdk.gen";
 import { ConfirmSheet, MenuRow, RowGroup } from "../../components";
 import { useSessionState } from "../../services/session/SessionProvider";
 import { spacing } from "../../theme";
+import { UnsentWarnings } from "./UnsentWarnings";
 
 type SignOutAction = "signOut" | "signOutEverywhere";
 
@@ -57,7 +58,9 @@ export function SignOutRows(): ReactNode {
         error={mutation.error && getErrorMessage(mutation.error)}
         onConfirm={() => mutation.mutate()}
         onClose={() => setIsSheetVisible(false)}
-      />
+      >
+        <UnsentWarnings />
+      </ConfirmSheet>
     </View>
   );
 }

@@ -1,8 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { createUserStore } from "../../services/storage/userStore";
+import { parseClockTime, TAP_QUEUE_STORE } from "../../services/taps/tapQueue";
 import {
   createErrorResponse,
   createMe,
+  createNetworkError,
   createUser,
   enterText,
   getButton,
@@ -48,6 +51,21 @@ it("is reachable without a workplace", async () => {
   await user.press(getButton("Settings"));
 
   expect(getButton("Sign out")).toBeOnTheScreen();
+});
+
+it("warns about an unsynced tap before signing out", async () => {
+  const deviceTime = new Date().toISOString();
+  const time = parseClockTime(deviceTime);
+  const tap = { idempotencyKey: "key-1", workplaceId: "workplace-1", type: "in", deviceTime, time };
+  await createUserStore(TAP_QUEUE_STORE, "user-1").update((queue) => ({
+    ...queue,
+    pending: [tap],
+  }));
+  mockApi("POST /attendance/tap", createNetworkError());
+
+  await openSettingsRow(/^Sign out$/);
+
+  expect(await screen.findByText("1 clock tap hasn’t synced yet")).toBeOnTheScreen();
 });
 
 describe("Password", () => {

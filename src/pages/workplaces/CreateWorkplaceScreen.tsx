@@ -1,4 +1,3 @@
-import { randomUUID } from "expo-crypto";
 import { getCalendars, getLocales } from "expo-localization";
 import { Shop } from "iconsax-react-nativejs";
 import { type ReactNode, useState } from "react";
@@ -20,6 +19,7 @@ import {
   useForm,
   useUnsavedChanges,
 } from "../../components";
+import { useIdempotencyKey } from "../../hooks/useIdempotencyKey";
 import { createNameSchema } from "../auth/schemas";
 import { RegionFields } from "./RegionFields";
 import { useEnterWorkplace } from "./useEnterWorkplace";
@@ -29,14 +29,13 @@ function createInitialValues(): WorkplaceCreation {
     name: "",
     timeZone: getCalendars()[0].timeZone ?? "",
     currency: getLocales()[0].currencyCode ?? "",
-    // One key per form, so that a retry after a timeout creates no second workplace.
-    idempotencyKey: randomUUID(),
   };
 }
 
 export function CreateWorkplaceScreen(): ReactNode {
   const { t } = useTranslation();
   const enterWorkplace = useEnterWorkplace();
+  const addIdempotencyKey = useIdempotencyKey();
   const [initialValues] = useState(createInitialValues);
 
   const form = useForm({
@@ -46,8 +45,8 @@ export function CreateWorkplaceScreen(): ReactNode {
       timeZone: string().required(t("workplaces.create.timeZoneRequired")),
       currency: string().required(t("workplaces.create.currencyRequired")),
     }),
-    async onSubmit(body) {
-      const { data: membership } = await createWorkplace({ body });
+    async onSubmit(values) {
+      const { data: membership } = await createWorkplace({ body: addIdempotencyKey(values) });
       guard.allowLeaving();
       enterWorkplace(membership);
       showToast({ title: t("workplaces.create.created", { name: membership.workplace.name }) });
