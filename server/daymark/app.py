@@ -17,6 +17,7 @@ from daymark.core.adapters import Adapters
 from daymark.core.context import Runtime
 from daymark.core.error_handlers import install_error_handlers
 from daymark.core.errors import ErrorResponse
+from daymark.core.middleware import RequestMiddleware
 from daymark.core.openapi import get_operation_id
 from daymark.core.settings import Settings
 from daymark.documents import routes as document_routes
@@ -68,6 +69,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         openapi_url=None,
     )
     app.state.runtime = runtime
+    app.add_middleware(RequestMiddleware)
     install_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

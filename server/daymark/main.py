@@ -1,12 +1,11 @@
 """The production entry point: `uvicorn daymark.main:app`."""
 
-import logging
-
 from daymark.app import create_app
+from daymark.core.logs import configure_logging
 from daymark.core.settings import Settings, load_settings
 from daymark.production import create_adapters
 
-logging.basicConfig(level=logging.INFO)
+configure_logging()
 
 settings = load_settings(Settings)
 app = create_app(settings, create_adapters(settings))
