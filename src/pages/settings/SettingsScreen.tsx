@@ -8,6 +8,7 @@ import { Header, MenuRow, RowGroup, Screen, SectionTitle, Text } from "../../com
 import { useAccount } from "../../services/session/AccountProvider";
 import { useAppearance } from "../../theme";
 import { NotificationSettingsRow } from "../notifications/NotificationSettingsRow";
+import { WorkplaceMenu } from "../team/WorkplaceMenu";
 import { ProfileSummary } from "./ProfileSummary";
 import { SignOutRows } from "./SignOutRows";
 
@@ -70,6 +71,8 @@ function SettingsMenu(): ReactNode {
           onPress={() => navigation.navigate("Appearance")}
         />
       </RowGroup>
+
+      {membership && <WorkplaceMenu />}
 
       <SectionTitle title={t("settings.sections.help")} />
       <RowGroup>
