@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -10,8 +11,17 @@ from daymark.attendance.responses import build_conflict_response
 from daymark.attendance.schemas import TapConflictResponse
 from daymark.core.context import Context
 from daymark.core.errors import NotFoundError
-from daymark.workplaces.access import MemberAccess, find_member_access
+from daymark.notifications.contents import MemberTapConflict, OwnTapConflict
+from daymark.notifications.service import notify
+from daymark.workplaces.access import MemberAccess, find_member_access, list_active_admins
 from daymark.workplaces.models import Membership
+
+
+async def notify_of_conflict(context: Context, member: Membership, day: date) -> None:
+    admins = await list_active_admins(context, member.workplace_id)
+    other_admins = [admin for admin in admins if admin.id != member.id]
+    await notify(context, [member], OwnTapConflict(membership_id=member.id, shift_date=day))
+    await notify(context, other_admins, MemberTapConflict(membership_id=member.id, shift_date=day))
 
 
 async def list_conflicts(

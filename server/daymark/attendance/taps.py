@@ -5,6 +5,7 @@ from sqlalchemy import and_, bindparam, exists, select, true
 from daymark.accounts.dependencies import require_unlocked_account
 from daymark.accounts.models import User
 from daymark.attendance.changes import publish_attendance_change
+from daymark.attendance.conflicts import notify_of_conflict
 from daymark.attendance.models import (
     AttendanceEvent,
     ConflictReason,
@@ -89,6 +90,7 @@ async def record_tap(
         return reject_tap(context, member, tap, conflict_reason=None)
     publish_attendance_change(context, member)
     if conflict_reason := find_conflict_reason(tap, state):
+        await notify_of_conflict(context, member, workplace.get_local_date(tap.effective_time))
         return reject_tap(context, member, tap, conflict_reason)
     return accept_tap(context, member, tap, state.open_shift)
 

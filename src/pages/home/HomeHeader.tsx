@@ -7,6 +7,7 @@ import { useCurrentUser } from "../../services/session/AccountProvider";
 import { useToday } from "../../services/taps/useClock";
 import { sizes, spacing } from "../../theme";
 import { formatDate } from "../../utils";
+import { NotificationBell } from "../notifications/NotificationBell";
 import { WorkplaceSwitcher } from "../workplaces/WorkplaceSwitcher";
 
 /** The `header` of the worker's and the admin's Home. */
@@ -19,6 +20,7 @@ export function HomeHeader(): ReactNode {
       title={t("home.greeting", { name: firstName })}
       leading={<Avatar name={displayName} size={52} />}
       status={<WorkplaceSwitcher />}
+      trailing={<NotificationBell />}
     />
   );
 }
