@@ -613,6 +613,106 @@ def upgrade() -> None:
         op.f("ix_attendance_events_shift_id"), "attendance_events", ["shift_id"], unique=False
     )
     op.create_table(
+        "contracts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workplace_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "awaiting_worker",
+                "signed",
+                "superseded",
+                "withdrawn",
+                name="contractstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("employer_name", sa.Text(), nullable=False),
+        sa.Column("worker_name", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("hourly_rate", sa.Integer(), nullable=False),
+        sa.Column("weekly_hours", sa.Double(), nullable=False),
+        sa.Column("duties", sa.Text(), nullable=False),
+        sa.Column("special_terms", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("terms_hash", sa.Text(), nullable=True),
+        sa.Column("sent_by", sa.Uuid(), nullable=True),
+        sa.Column("sent_by_name", sa.Text(), nullable=True),
+        sa.Column("signature_key", sa.Uuid(), nullable=True),
+        sa.Column("pdf_key", sa.Uuid(), nullable=True),
+        sa.Column("pdf_hash", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("first_viewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("superseded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("end_date >= start_date", name=op.f("ck_contracts_date_order")),
+        sa.CheckConstraint(
+            "num_nulls(signed_at, signature_key, pdf_key, pdf_hash) IN (0, 4)",
+            name=op.f("ck_contracts_complete_signature"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_contracts_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["pdf_key"], ["media_files.key"], name=op.f("fk_contracts_pdf_key")
+        ),
+        sa.ForeignKeyConstraint(
+            ["sent_by"], ["memberships.id"], name=op.f("fk_contracts_sent_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["signature_key"], ["media_files.key"], name=op.f("fk_contracts_signature_key")
+        ),
+        sa.ForeignKeyConstraint(
+            ["workplace_id"],
+            ["workplaces.id"],
+            name=op.f("fk_contracts_workplace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contracts")),
+        sa.UniqueConstraint(
+            "membership_id",
+            "idempotency_key",
+            name=op.f("uq_contracts_membership_id_idempotency_key"),
+        ),
+    )
+    op.create_index(op.f("ix_contracts_pdf_key"), "contracts", ["pdf_key"], unique=False)
+    op.create_index(
+        op.f("ix_contracts_signature_key"), "contracts", ["signature_key"], unique=False
+    )
+    op.create_index(
+        op.f("ix_contracts_workplace_id_updated_at"),
+        "contracts",
+        ["workplace_id", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_contracts_current_version",
+        "contracts",
+        ["membership_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('awaiting_worker', 'signed')"),
+    )
+    op.create_index(
+        "uq_contracts_sent_version",
+        "contracts",
+        ["membership_id", "version"],
+        unique=True,
+        postgresql_where=sa.text("sent_at IS NOT NULL"),
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -696,9 +796,35 @@ def upgrade() -> None:
         ["thread_id"],
         unique=False,
     )
+    op.create_table(
+        "contract_proposals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("special_term", "change", name="proposaltype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contract_id"],
+            ["contracts.id"],
+            name=op.f("fk_contract_proposals_contract_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contract_proposals")),
+        sa.UniqueConstraint(
+            "contract_id",
+            "idempotency_key",
+            name=op.f("uq_contract_proposals_contract_id_idempotency_key"),
+        ),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("contract_proposals")
     op.drop_index(op.f("ix_thread_subscriptions_thread_id"), table_name="thread_subscriptions")
     op.drop_table("thread_subscriptions")
     op.drop_index(
@@ -713,6 +839,20 @@ def downgrade() -> None:
         postgresql_where=sa.text("parent_id IS NOT NULL"),
     )
     op.drop_table("messages")
+    op.drop_index(
+        "uq_contracts_sent_version",
+        table_name="contracts",
+        postgresql_where=sa.text("sent_at IS NOT NULL"),
+    )
+    op.drop_index(
+        "uq_contracts_current_version",
+        table_name="contracts",
+        postgresql_where=sa.text("status IN ('awaiting_worker', 'signed')"),
+    )
+    op.drop_index(op.f("ix_contracts_workplace_id_updated_at"), table_name="contracts")
+    op.drop_index(op.f("ix_contracts_signature_key"), table_name="contracts")
+    op.drop_index(op.f("ix_contracts_pdf_key"), table_name="contracts")
+    op.drop_table("contracts")
     op.drop_index(op.f("ix_attendance_events_shift_id"), table_name="attendance_events")
     op.drop_index(
         op.f("ix_attendance_events_membership_id_source_effective_time"),
