@@ -1,0 +1,63 @@
+import { focusManager } from "@tanstack/react-query";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createFakeAdapters, mockApi, renderScreen, setOnline } from "../../testing";
+import { createPreferences } from "../../testing/notificationFactories";
+import { NotificationSettingsScreen } from "./NotificationSettingsScreen";
+
+const getSwitch = (name: string) => screen.getByRole("switch", { name });
+
+async function renderSettings(permission: "granted" | "denied" = "granted") {
+  const adapters = createFakeAdapters();
+  adapters.notifications.permission = permission;
+  mockApi("GET /notifications/preferences", createPreferences({ payroll: false }));
+  const result = await renderScreen(<NotificationSettingsScreen />, { adapters });
+  await screen.findByText("Payroll");
+  return result;
+}
+
+it("shows the stored value of each category", async () => {
+  await renderSettings();
+
+  expect(screen.getAllByRole("switch", { checked: true })).toHaveLength(5);
+  expect(getSwitch("Payroll")).not.toBeChecked();
+});
+
+it("flips a switch before the server answers", async () => {
+  await renderSettings();
+  const requests = mockApi("PATCH /notifications/preferences", () => new Promise(() => {}));
+
+  fireEvent(getSwitch("Messages"), "valueChange", false);
+
+  await waitFor(() => expect(requests[0]?.body).toEqual({ category: "messages", isEnabled: false }));
+  expect(getSwitch("Messages")).not.toBeChecked();
+});
+
+it("flips a switch back and says why when saving fails", async () => {
+  await renderSettings();
+  await setOnline(false);
+
+  fireEvent(getSwitch("Messages"), "valueChange", false);
+
+  expect(await screen.findByText(/Can’t reach Daymark/)).toBeOnTheScreen();
+  await waitFor(() => expect(getSwitch("Messages")).toBeChecked());
+});
+
+it("links to the system settings when the permission is denied", async () => {
+  const { user, adapters } = await renderSettings("denied");
+
+  await user.press(await screen.findByText("Open settings"));
+
+  expect(adapters.systemSettings.openCount).toBe(1);
+});
+
+it("drops the warning when the user returns with the permission granted", async () => {
+  const { adapters } = await renderSettings("denied");
+  const warning = await screen.findByText("Alerts are off on this phone");
+  act(() => focusManager.setFocused(false));
+  adapters.notifications.permission = "granted";
+
+  act(() => focusManager.setFocused(true));
+
+  await waitFor(() => expect(warning).not.toBeOnTheScreen());
+});
