@@ -28,6 +28,16 @@ def format_parameters(notification: Notification, language: Language) -> dict[st
     return parameters
 
 
+def build_target(notification: Notification) -> NotificationTarget:
+    target = NotificationTarget(
+        type=notification.type, notification_id=notification.id, **notification.parameters
+    )
+    if notification.recipient:
+        target.workplace_id = notification.recipient.workplace_id
+        target.membership_id = target.membership_id or notification.recipient.id
+    return target
+
+
 def build_notification_response(
     notification: Notification, language: Language
 ) -> NotificationResponse:
@@ -40,12 +50,7 @@ def build_notification_response(
         title=translate(language, f"notifications.{notification.type}.title", **parameters),
         body=translate(language, f"notifications.{notification.type}.body", **parameters),
         workplace_name=workplace.name if workplace else None,
-        target=NotificationTarget(
-            type=notification.type,
-            workplace_id=workplace.id if workplace else None,
-            notification_id=notification.id,
-            **notification.parameters,
-        ),
+        target=build_target(notification),
         created_at=workplace.localize(created_at) if workplace else created_at,
         is_read=notification.read_at is not None,
     )

@@ -13,6 +13,7 @@ class NotificationTarget(Schema):
     type: NotificationType
     workplace_id: UUID | None = None
     notification_id: UUID | None = None
+    # The member whom the notification is about, by default its recipient.
     membership_id: UUID | None = None
     thread_id: UUID | None = None
     parent_id: UUID | None = None

@@ -42,6 +42,13 @@ async def test_push_data_has_the_type_the_workplace_and_the_target_ids(
     }
 
 
+async def test_target_names_the_recipient_when_the_content_names_no_member(runtime, worker_client):
+    await send_notification(runtime, [worker_client], MONTH_CLOSED)
+
+    [notification] = await list_notifications(worker_client)
+    assert notification["target"]["membershipId"] == worker_client.membership_id
+
+
 async def test_socket_event_equals_the_inbox_entry(runtime, connect_socket, worker_client):
     socket = await connect_socket(worker_client)
 

@@ -10,7 +10,9 @@ const PAGES = [
 const onClose = jest.fn();
 
 function renderViewer(initialIndex: number | null, photos = PAGES) {
-  return renderScreen(<PhotoViewer photos={photos} initialIndex={initialIndex} onClose={onClose} />);
+  return renderScreen(
+    <PhotoViewer photos={photos} initialIndex={initialIndex} onClose={onClose} />,
+  );
 }
 
 it("renders nothing while closed", async () => {

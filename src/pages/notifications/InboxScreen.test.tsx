@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { FlatList } from "react-native";
 
 import {
@@ -93,12 +93,14 @@ it("shows the cached inbox after an offline restart", async () => {
 
 it("marks all read before the server answers", async () => {
   const { user } = await renderInbox();
-  const requests = mockApi("POST /notifications/read", () => new Promise(() => {}));
+  const response = Promise.withResolvers<undefined>();
+  const requests = mockApi("POST /notifications/read", () => response.promise);
 
   await user.press(screen.getByText("Mark all read"));
 
   expect(await screen.findByText("You’re all caught up")).toBeOnTheScreen();
   await waitFor(() => expect(requests).toHaveLength(1));
+  await act(async () => response.resolve(undefined));
 });
 
 it("restores the unread count when Mark all read fails", async () => {

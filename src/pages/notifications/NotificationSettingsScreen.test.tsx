@@ -1,5 +1,5 @@
 import { focusManager } from "@tanstack/react-query";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeAdapters, mockApi, renderScreen, setOnline } from "../../testing";
 import { createPreferences } from "../../testing/notificationFactories";
@@ -24,20 +24,24 @@ it("shows the stored value of each category", async () => {
 });
 
 it("flips a switch before the server answers", async () => {
-  await renderSettings();
-  const requests = mockApi("PATCH /notifications/preferences", () => new Promise(() => {}));
+  const { user } = await renderSettings();
+  const response = Promise.withResolvers<object>();
+  const requests = mockApi("PATCH /notifications/preferences", () => response.promise);
 
-  fireEvent(getSwitch("Messages"), "valueChange", false);
+  await user.press(getSwitch("Messages"));
 
-  await waitFor(() => expect(requests[0]?.body).toEqual({ category: "messages", isEnabled: false }));
+  await waitFor(() =>
+    expect(requests[0]?.body).toEqual({ category: "messages", isEnabled: false }),
+  );
   expect(getSwitch("Messages")).not.toBeChecked();
+  await act(async () => response.resolve(createPreferences({ messages: false })));
 });
 
 it("flips a switch back and says why when saving fails", async () => {
-  await renderSettings();
+  const { user } = await renderSettings();
   await setOnline(false);
 
-  fireEvent(getSwitch("Messages"), "valueChange", false);
+  await user.press(getSwitch("Messages"));
 
   expect(await screen.findByText(/Can’t reach Daymark/)).toBeOnTheScreen();
   await waitFor(() => expect(getSwitch("Messages")).toBeChecked());

@@ -5,19 +5,23 @@ import type { Destination } from "../../routes/navigation";
 type DestinationBuilder = (target: NotificationTarget) => Destination | "" | null | undefined;
 
 const openHome: DestinationBuilder = () => ({ name: "Tabs", params: { screen: "Home" } });
-const openRecords: DestinationBuilder = () => ({ name: "Tabs", params: { screen: "Records" } });
 const openFiles: DestinationBuilder = () => ({ name: "Tabs", params: { screen: "Files" } });
-const openSettings: DestinationBuilder = () => ({ name: "Tabs", params: { screen: "Settings" } });
+
+const openDay: DestinationBuilder = ({ shiftDate, membershipId }) =>
+  shiftDate && membershipId && { name: "DayDetail", params: { date: shiftDate, membershipId } };
+
+const openMonth: DestinationBuilder = ({ month, membershipId }) =>
+  month && membershipId && { name: "MemberRecords", params: { month, membershipId } };
 
 /** The screen that each type of notification opens. */
 const BUILDER_BY_TYPE: Record<NotificationType, DestinationBuilder> = {
   chat_message: () => ({ name: "Tabs", params: { screen: "Messages" } }),
-  correction_requested: openHome,
-  correction_filed: openRecords,
-  correction_approved: openRecords,
-  correction_rejected: openRecords,
-  tap_conflict: openHome,
-  member_tap_conflict: openHome,
+  correction_requested: openDay,
+  correction_filed: openDay,
+  correction_approved: openDay,
+  correction_rejected: openDay,
+  tap_conflict: openDay,
+  member_tap_conflict: openDay,
   contract_sent: openFiles,
   contract_proposal: openHome,
   contract_signed: openHome,
@@ -26,9 +30,9 @@ const BUILDER_BY_TYPE: Record<NotificationType, DestinationBuilder> = {
   document_expires_today: openFiles,
   document_expired: openFiles,
   document_resubmission_requested: openFiles,
-  month_closed: openRecords,
-  month_reopened: openRecords,
-  inquiry_answered: openSettings,
+  month_closed: openMonth,
+  month_reopened: openMonth,
+  inquiry_answered: () => ({ name: "Support" }),
   member_export_ready: openHome,
 };
 
