@@ -11,6 +11,7 @@ import {
   renderScreen,
   setOnline,
 } from "../../testing";
+import { createDeferred } from "../../testing/createDeferred";
 import { createInbox, createNotification } from "../../testing/notificationFactories";
 import { InboxScreen } from "./InboxScreen";
 
@@ -93,7 +94,7 @@ it("shows the cached inbox after an offline restart", async () => {
 
 it("marks all read before the server answers", async () => {
   const { user } = await renderInbox();
-  const response = Promise.withResolvers<undefined>();
+  const response = createDeferred<undefined>();
   const requests = mockApi("POST /notifications/read", () => response.promise);
 
   await user.press(screen.getByText("Mark all read"));

@@ -2,6 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeAdapters, mockApi, renderScreen, setOnline } from "../../testing";
+import { createDeferred } from "../../testing/createDeferred";
 import { createPreferences } from "../../testing/notificationFactories";
 import { NotificationSettingsScreen } from "./NotificationSettingsScreen";
 
@@ -25,7 +26,7 @@ it("shows the stored value of each category", async () => {
 
 it("flips a switch before the server answers", async () => {
   const { user } = await renderSettings();
-  const response = Promise.withResolvers<object>();
+  const response = createDeferred<object>();
   const requests = mockApi("PATCH /notifications/preferences", () => response.promise);
 
   await user.press(getSwitch("Messages"));
