@@ -1,3 +1,4 @@
+from babel.numbers import get_currency_precision
 from sqlalchemy import func, select
 
 from daymark.contracts.access import (
@@ -30,6 +31,7 @@ def apply_update(
     contract.employer_name = update.employer_name or worker.workplace.name
     contract.worker_name = update.worker_name or worker.display_name
     contract.currency = worker.workplace.currency
+    contract.currency_digits = get_currency_precision(contract.currency)
     contract.start_date = fields.start_date
     contract.end_date = fields.end_date
     contract.hourly_rate = fields.hourly_rate

@@ -73,6 +73,8 @@ class Contract(Model):
     start_date: Mapped[date]
     end_date: Mapped[date | None]
     currency: Mapped[str]
+    # Stored, because it fixes the meaning of `hourly_rate` and a currency's minor unit can change.
+    currency_digits: Mapped[int]
     hourly_rate: Mapped[int]
     weekly_hours: Mapped[float]
     duties: Mapped[str]

@@ -64,6 +64,7 @@ class ContractTerms(Schema):
     employer_name: str
     worker_name: str
     currency: str
+    currency_digits: int
     fields: ContractFieldsResponse
     special_terms: list[str]
 

@@ -19,6 +19,7 @@ def build_terms(contract: Contract) -> ContractTerms:
         employer_name=contract.employer_name,
         worker_name=contract.worker_name,
         currency=contract.currency,
+        currency_digits=contract.currency_digits,
         fields=ContractFieldsResponse.model_validate(contract),
         special_terms=contract.special_terms,
     )

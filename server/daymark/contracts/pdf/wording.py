@@ -5,7 +5,7 @@ from datetime import date, datetime
 from decimal import Decimal
 
 from babel.dates import format_date, format_time, get_timezone_gmt
-from babel.numbers import format_currency, format_decimal, get_currency_precision
+from babel.numbers import format_currency, format_decimal
 
 from daymark.contracts.models import Contract
 from daymark.contracts.pdf.content import Party, PdfContent, Row
@@ -50,7 +50,7 @@ def escape_unsupported_characters(text: str) -> str:
 
 
 def build_term_rows(wording: Wording, contract: Contract) -> list[Row]:
-    wage = Decimal(contract.hourly_rate).scaleb(-get_currency_precision(contract.currency))
+    wage = Decimal(contract.hourly_rate).scaleb(-contract.currency_digits)
     return wording.build_rows(
         start_date=wording.format_date(contract.start_date),
         end_date=wording.format_date(contract.end_date)

@@ -1,0 +1,44 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useMembership } from "../../../services/session/AccountProvider";
+import { useMemberQuery } from "../../team/queries";
+import { ContractPlaceholder } from "../ContractPlaceholder";
+import { useContractsQuery } from "../queries";
+import { findLastSent } from "../status";
+import { ContractEditor } from "./ContractEditor";
+import { getDraftValues, getFirstVersionValues, getNextVersionValues } from "./values";
+
+/** Continues the member's draft, or starts from their last version, or from their name and rate. */
+export function NewContractScreen({
+  route,
+}: StaticScreenProps<{ membershipId: string }>): ReactNode {
+  const { membershipId } = route.params;
+  const { t } = useTranslation();
+  const { workplace } = useMembership();
+  const memberQuery = useMemberQuery(membershipId);
+  const contractsQuery = useContractsQuery({ membershipId });
+  const lastVersion = findLastSent(contractsQuery.data);
+  const draft = contractsQuery.data?.find(({ status }) => status === "draft");
+  const title = t(lastVersion ? "contracts.newVersion" : "contracts.newContract");
+
+  if (!memberQuery.data) return <ContractPlaceholder title={title} query={memberQuery} />;
+  // The editor keeps its first values, so a cached list that may lack a version must not seed it.
+  const isRefreshing = contractsQuery.isFetching && !contractsQuery.isFetchedAfterMount;
+  if (!contractsQuery.data || isRefreshing) {
+    return <ContractPlaceholder title={title} query={contractsQuery} />;
+  }
+
+  const newValues = lastVersion
+    ? getNextVersionValues(lastVersion, workplace)
+    : getFirstVersionValues(memberQuery.data, workplace);
+  return (
+    <ContractEditor
+      title={title}
+      membershipId={membershipId}
+      draftId={draft?.id}
+      initialValues={draft ? getDraftValues(draft) : newValues}
+    />
+  );
+}
