@@ -1,7 +1,6 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 
@@ -22,6 +21,7 @@ import {
   useForm,
   useUnsavedChanges,
 } from "../../components";
+import { useIdempotencyKey } from "../../hooks/useIdempotencyKey";
 import { i18n } from "../../i18n";
 import { createTextSchema } from "../../utils";
 import { MAX_SPECIAL_TERM_LENGTH } from "./limits";
@@ -40,18 +40,15 @@ export function ProposalScreen({ route }: StaticScreenProps<{ contractId: string
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  // A retry repeats its key. Edited text gets a new one, since the first may have been stored.
-  const [keyByProposal] = useState(() => new Map<string, string>());
+  const addIdempotencyKey = useIdempotencyKey();
 
   const form = useForm<{ type: ProposalType; text: string }>({
     initialValues: { type: "special_term", text: "" },
     validationSchema,
     async onSubmit(values) {
-      const idempotencyKey = keyByProposal.get(JSON.stringify(values)) ?? randomUUID();
-      keyByProposal.set(JSON.stringify(values), idempotencyKey);
       const { data } = await createContractProposal({
         path: route.params,
-        body: { ...values, idempotencyKey },
+        body: addIdempotencyKey(values),
       });
       storeContract(queryClient, data);
       playHaptic("success");

@@ -23,7 +23,7 @@ const UNPRINTABLE_KEY_BY_FIELD: Partial<
 
 function describeSendError(error: unknown): string {
   if (!hasErrorCode(error, "unsupported_characters")) return getErrorMessage(error);
-  const { field = "", characters } = error.details;
+  const { field = "", characters = "" } = error.details;
   // Every other field is "specialTerms.<index>".
   const key = UNPRINTABLE_KEY_BY_FIELD[field] ?? "specialTerm";
   const number = Number(field.split(".")[1]) + 1;

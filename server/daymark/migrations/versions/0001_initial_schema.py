@@ -638,6 +638,7 @@ def upgrade() -> None:
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("end_date", sa.Date(), nullable=True),
         sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("currency_digits", sa.Integer(), nullable=False),
         sa.Column("hourly_rate", sa.Integer(), nullable=False),
         sa.Column("weekly_hours", sa.Double(), nullable=False),
         sa.Column("duties", sa.Text(), nullable=False),

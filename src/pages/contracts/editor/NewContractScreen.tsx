@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../../services/session/AccountProvider";
@@ -23,12 +23,12 @@ export function NewContractScreen({
   const draft = contractsQuery.data?.find(({ status }) => status === "draft");
   const title = t(lastVersion ? "contracts.newVersion" : "contracts.newContract");
 
+  // The editor keeps its first values, so it waits once for a stale list to be refetched.
+  const [isListCurrent, setIsListCurrent] = useState(false);
+  if (!isListCurrent && contractsQuery.data && !contractsQuery.isFetching) setIsListCurrent(true);
+
   if (!memberQuery.data) return <ContractPlaceholder title={title} query={memberQuery} />;
-  // The editor keeps its first values, so a cached list that may lack a version must not seed it.
-  const isRefreshing = contractsQuery.isFetching && !contractsQuery.isFetchedAfterMount;
-  if (!contractsQuery.data || isRefreshing) {
-    return <ContractPlaceholder title={title} query={contractsQuery} />;
-  }
+  if (!isListCurrent) return <ContractPlaceholder title={title} query={contractsQuery} />;
 
   const newValues = lastVersion
     ? getNextVersionValues(lastVersion, workplace)

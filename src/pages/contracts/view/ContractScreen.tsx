@@ -36,7 +36,7 @@ function ContractView({ contract }: { contract: ContractResponse }): ReactNode {
   const { members, canManage } = useContractMembers();
   const [isDrawing, setIsDrawing] = useState(false);
 
-  const { membershipId, status, sentAt } = contract;
+  const { membershipId, status, sentAt, sentByName } = contract;
   const isOwn = membershipId === viewer.id;
   const isSignable = canSign(contract, viewer);
   const isWorkerActive = members.some(({ id, active }) => id === membershipId && active);
@@ -45,8 +45,8 @@ function ContractView({ contract }: { contract: ContractResponse }): ReactNode {
   const baseline = isUndecided ? contract.previousSigned : null;
   const statusPill = <Pill {...describeStatus(contract, viewer)} />;
   const subtitle =
-    isOwn && sentAt
-      ? t("contracts.view.sentBy", { name: contract.sentByName, date: formatDate(sentAt, "short") })
+    isOwn && sentAt && sentByName
+      ? t("contracts.view.sentBy", { name: sentByName, date: formatDate(sentAt, "short") })
       : t("contracts.view.forWorker", { name: contract.workerName });
 
   function renderActions(): ReactNode {
