@@ -7,8 +7,8 @@ from fastapi import FastAPI
 
 from daymark.accounts import routes as account_routes
 from daymark.accounts.sockets import serve_sockets
-from daymark.attendance import correction_routes
 from daymark.attendance import routes as attendance_routes
+from daymark.attendance.corrections import routes as correction_routes
 from daymark.chat import routes as chat_routes
 from daymark.chat import sockets as chat_sockets
 from daymark.contracts import routes as contract_routes

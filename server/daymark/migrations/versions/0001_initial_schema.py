@@ -714,6 +714,99 @@ def upgrade() -> None:
         postgresql_where=sa.text("sent_at IS NOT NULL"),
     )
     op.create_table(
+        "correction_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workplace_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("edit", "add", "void", name="correctiontype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "withdrawn",
+                name="correctionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("original_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("original_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("was_shift_open", sa.Boolean(), nullable=False),
+        sa.Column("proposed_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("proposed_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("conflict_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("requested_by", sa.Uuid(), nullable=True),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("review_note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "proposed_end > proposed_start", name=op.f("ck_correction_requests_ends_after_start")
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_correction_requests_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requested_by"],
+            ["memberships.id"],
+            name=op.f("fk_correction_requests_requested_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"],
+            ["memberships.id"],
+            name=op.f("fk_correction_requests_reviewer_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id"],
+            ["shifts.id"],
+            name=op.f("fk_correction_requests_shift_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workplace_id"],
+            ["workplaces.id"],
+            name=op.f("fk_correction_requests_workplace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_correction_requests")),
+        sa.UniqueConstraint(
+            "membership_id",
+            "idempotency_key",
+            name=op.f("uq_correction_requests_membership_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_correction_requests_shift_id"), "correction_requests", ["shift_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_correction_requests_workplace_id_decided_at_id"),
+        "correction_requests",
+        ["workplace_id", "decided_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_correction_requests_pending_shift",
+        "correction_requests",
+        ["shift_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -840,6 +933,16 @@ def downgrade() -> None:
         postgresql_where=sa.text("parent_id IS NOT NULL"),
     )
     op.drop_table("messages")
+    op.drop_index(
+        "uq_correction_requests_pending_shift",
+        table_name="correction_requests",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(
+        op.f("ix_correction_requests_workplace_id_decided_at_id"), table_name="correction_requests"
+    )
+    op.drop_index(op.f("ix_correction_requests_shift_id"), table_name="correction_requests")
+    op.drop_table("correction_requests")
     op.drop_index(
         "uq_contracts_sent_version",
         table_name="contracts",
