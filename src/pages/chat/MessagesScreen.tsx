@@ -1,9 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { Edit, MessageAdd1 } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 
-import { Header, Screen } from "../../components";
+import { Card, EmptyState, Header, IconButton, ListScreen } from "../../components";
+import { useChat } from "../../services/chat/ChatContext";
+import { DRAFT_STORE } from "../../services/chat/drafts";
+import { useThreadsQuery } from "../../services/chat/hooks";
+import { useMembership } from "../../services/session/AccountProvider";
+import { useUserStore } from "../../services/storage/UserStoreProvider";
+import { ChatUnavailableScreen } from "./ChatUnavailableScreen";
+import { ThreadRow } from "./ThreadRow";
 
 export function MessagesScreen(): ReactNode {
+  return useMembership().active ? <ThreadList /> : <ChatUnavailableScreen />;
+}
+
+function ThreadList(): ReactNode {
   const { t } = useTranslation();
-  return <Screen header={<Header title={t("navigation.Messages")} />} />;
+  const navigation = useNavigation();
+  const query = useThreadsQuery();
+  const drafts = useStore(useUserStore(DRAFT_STORE), (state) => state.data);
+  const outboxEntries = useStore(useChat().outbox.store, (state) => state.data);
+  // Opening a direct thread creates it for both members, so it is listed once it has content.
+  const threads = query.data?.filter(
+    ({ id, type, lastMessage }) =>
+      type === "channel" ||
+      lastMessage ||
+      drafts[id] ||
+      outboxEntries.some((entry) => entry.threadId === id),
+  );
+  const unreadCount = threads?.reduce((sum, thread) => sum + thread.unreadCount, 0);
+  const openNewMessage = (): void => navigation.navigate("NewMessage");
+
+  const directThreadPrompt = (
+    <Card>
+      <EmptyState
+        icon={MessageAdd1}
+        title={t("chat.list.emptyTitle")}
+        message={t("chat.list.emptyMessage")}
+        action={{ label: t("chat.list.emptyAction"), variant: "tinted", onPress: openNewMessage }}
+      />
+    </Card>
+  );
+
+  return (
+    <ListScreen
+      header={
+        <Header
+          title={t("navigation.Messages")}
+          status={
+            threads &&
+            (unreadCount ? t("chat.unread", { count: unreadCount }) : t("chat.list.caughtUp"))
+          }
+          trailing={<IconButton icon={Edit} label={t("chat.new.title")} onPress={openNewMessage} />}
+        />
+      }
+      query={query}
+      items={threads}
+      getKey={(thread) => thread.id}
+      renderItem={(thread) => <ThreadRow thread={thread} draft={drafts[thread.id]} />}
+      empty={directThreadPrompt}
+      listFooter={threads?.length === 1 && directThreadPrompt}
+    />
+  );
 }

@@ -1,1 +1,9 @@
-export const chatScreens = {};
+import { CommentsScreen } from "./CommentsScreen";
+import { NewMessageScreen } from "./NewMessageScreen";
+import { ThreadScreen } from "./ThreadScreen";
+
+export const chatScreens = {
+  Thread: ThreadScreen,
+  Comments: CommentsScreen,
+  NewMessage: NewMessageScreen,
+};
