@@ -16,7 +16,9 @@ export function ChatUnavailableScreen(): ReactNode {
         tone="neutral"
         title={t(active ? "chat.unavailable.title" : "chat.former.title")}
         message={
-          active ? t("chat.unavailable.message") : t("chat.former.message", { name: workplace.name })
+          active
+            ? t("chat.unavailable.message")
+            : t("chat.former.message", { name: workplace.name })
         }
       />
     </Screen>

@@ -6,10 +6,9 @@ import { useStore } from "zustand";
 
 import { Card, EmptyState, Header, IconButton, ListScreen } from "../../components";
 import { useChat } from "../../services/chat/ChatContext";
-import { DRAFT_STORE } from "../../services/chat/drafts";
 import { useThreadsQuery } from "../../services/chat/hooks";
 import { useMembership } from "../../services/session/AccountProvider";
-import { useUserStore } from "../../services/storage/UserStoreProvider";
+import { PermissionPrompt } from "../notifications/PermissionCard";
 import { ChatUnavailableScreen } from "./ChatUnavailableScreen";
 import { ThreadRow } from "./ThreadRow";
 
@@ -21,7 +20,7 @@ function ThreadList(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useThreadsQuery();
-  const drafts = useStore(useUserStore(DRAFT_STORE), (state) => state.data);
+  const drafts = useStore(useChat().drafts, (state) => state.data);
   const outboxEntries = useStore(useChat().outbox.store, (state) => state.data);
   // Opening a direct thread creates it for both members, so it is listed once it has content.
   const threads = query.data?.filter(
@@ -57,6 +56,7 @@ function ThreadList(): ReactNode {
           trailing={<IconButton icon={Edit} label={t("chat.new.title")} onPress={openNewMessage} />}
         />
       }
+      listHeader={<PermissionPrompt />}
       query={query}
       items={threads}
       getKey={(thread) => thread.id}

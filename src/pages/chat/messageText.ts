@@ -1,5 +1,5 @@
 import { i18n } from "../../i18n";
-import { type ChatMessage, isUnsent } from "./timeline";
+import { type ChatMessage, isUnsent } from "./conversation/timeline";
 
 export function getSenderName(message: ChatMessage, ownId: string): string {
   if (isUnsent(message) || message.senderId === ownId) return i18n.t("chat.you");

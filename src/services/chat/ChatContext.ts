@@ -1,6 +1,8 @@
 import { createContext } from "react";
 
 import { useRequiredContext } from "../../hooks/useRequiredContext";
+import type { UserStore } from "../storage/userStore";
+import type { Drafts } from "./drafts";
 import type { HistoryLoader } from "./HistoryLoader";
 import type { HistoryStore } from "./HistoryStore";
 import type { OutboxSender } from "./OutboxSender";
@@ -10,6 +12,7 @@ export interface Chat {
   histories: HistoryStore;
   loader: HistoryLoader;
   outbox: OutboxSender;
+  drafts: UserStore<Drafts>;
   readMarkers: ReadMarkerSender;
 }
 

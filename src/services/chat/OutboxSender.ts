@@ -10,7 +10,7 @@ import { findNextEntry, isDelivered, type OutboxEntry, removeEntry, updateEntry 
 export interface OutboxTransport {
   /** Resolves with the media key. */
   uploadPhoto: (photo: Photo, onProgress: (fraction: number) => void) => Promise<string>;
-  sendMessage: (request: SendRequest) => Promise<MessageResponse>;
+  sendMessage: (request: SendRequest) => Promise<void>;
   deletePhoto: (photo: Photo) => Promise<void>;
 }
 
@@ -103,6 +103,9 @@ export class OutboxSender {
     const { idempotencyKey, threadId, parentId, text } = entry;
     try {
       const photoKey = await this.getPhotoKey(entry);
+      // The user can discard an entry during its upload.
+      if (!this.store.getState().data.some((item) => item.idempotencyKey === idempotencyKey))
+        return;
       await this.transport.sendMessage({ idempotencyKey, threadId, parentId, text, photoKey });
     } catch (error) {
       if (!(error instanceof ApiError) || error.isRetryable) throw error;

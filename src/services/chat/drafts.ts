@@ -24,3 +24,16 @@ export function isDraftEmpty({ text, photos }: Draft): boolean {
 export function putDraft(drafts: Drafts, key: string, draft: Draft): Drafts {
   return { ...drafts, [key]: isDraftEmpty(draft) ? undefined : draft };
 }
+
+export function joinDrafts(first: Draft, second: Draft): Draft {
+  return {
+    text: [first.text, second.text].filter(Boolean).join("\n"),
+    photos: [...first.photos, ...second.photos],
+  };
+}
+
+/** A message holds one photo, so each photo is its own message and the last one has the text. */
+export function splitDraft({ text, photos }: Draft): { text: string; photo: Photo | null }[] {
+  const leadingMessages = photos.slice(0, -1).map((photo) => ({ text: "", photo }));
+  return [...leadingMessages, { text: text.trim(), photo: photos.at(-1) ?? null }];
+}

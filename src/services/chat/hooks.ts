@@ -35,13 +35,20 @@ function sortThreads({ items }: ListThreadsResponse): ThreadResponse[] {
   );
 }
 
-/** The threads of the selected workplace. It is disabled without an active membership. */
-export function useThreadsQuery(): UseQueryResult<ThreadResponse[], unknown> {
+/**
+ * The threads of the selected workplace, fetched again if the cached list lacks `expectedThreadId`.
+ * The query is disabled without an active membership.
+ */
+export function useThreadsQuery(
+  expectedThreadId?: string,
+): UseQueryResult<ThreadResponse[], unknown> {
   const { membership } = useAccount();
   return useQuery({
     ...listThreadsOptions({ query: { workplaceId: membership?.workplaceId } }),
     enabled: membership?.active === true,
     select: sortThreads,
+    refetchOnMount: ({ state }) =>
+      !expectedThreadId || state.data?.items.some(({ id }) => id === expectedThreadId) || "always",
   });
 }
 

@@ -1,8 +1,8 @@
 // Turns a history and the outbox into the rows of a conversation.
-import type { MessageResponse } from "../../api/generated/types.gen";
-import type { UnsentMessage } from "../../services/chat/hooks";
-import { getMessageKey, isDelivered } from "../../services/chat/outbox";
-import { countMinutesBetween, getDate } from "../../utils";
+import type { MessageResponse } from "../../../api/generated/types.gen";
+import type { UnsentMessage } from "../../../services/chat/hooks";
+import { getMessageKey, isDelivered } from "../../../services/chat/outbox";
+import { countMinutesBetween, getDate } from "../../../utils";
 
 export type ChatMessage = MessageResponse | UnsentMessage;
 
@@ -18,6 +18,7 @@ export type TimelineRow = { key: string } & (
   | { type: "comment"; message: ChatMessage; parentId: string }
   | { type: "day"; date: string }
   | { type: "unread" }
+  | { type: "commentsStart"; commentCount: number }
 );
 
 interface TimelineInput {
@@ -71,6 +72,17 @@ function continuesGroup(previous: ChatMessage, message: ChatMessage): boolean {
   );
 }
 
+/** The rows above the first comment of a comment view. */
+function listParentRows(parent: MessageResponse, commentCount: number): TimelineRow[] {
+  const date = getDate(parent.sentAt);
+  const layout = { isFirstInGroup: true, isLastInGroup: true, commentCount: 0 };
+  return [
+    { type: "day", key: date, date },
+    { type: "message", key: getMessageKey(parent), message: parent, ...layout },
+    { type: "commentsStart", key: "commentsStart", commentCount },
+  ];
+}
+
 /** Returns the rows, oldest first. */
 export function buildTimeline(input: TimelineInput): TimelineRow[] {
   const { messages, unsentMessages, ownId, parentId, dividerAfter } = input;
@@ -78,10 +90,11 @@ export function buildTimeline(input: TimelineInput): TimelineRow[] {
   const commentCounts = countComments(all);
   const notableComments = parentId ? new Set() : findNotableComments(all, input);
   const shown = all.filter((item) => item.parentId === parentId || notableComments.has(item));
+  const parent = messages.find(({ id }) => id === parentId);
   const firstUnread = shown.find((message) => isUnread(message, ownId, dividerAfter));
 
-  const rows: TimelineRow[] = [];
-  let latestDate = "";
+  const rows = parent ? listParentRows(parent, commentCounts.get(parent.id) ?? 0) : [];
+  let latestDate = parent ? getDate(parent.sentAt) : "";
   for (const message of shown) {
     const key = getMessageKey(message);
     // An unsent message can be older than those above it, and must not repeat a day.

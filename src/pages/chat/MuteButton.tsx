@@ -1,0 +1,37 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { VolumeHigh, VolumeSlash } from "iconsax-react-nativejs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { getErrorMessage } from "../../api/errors";
+import { updateThreadMutation } from "../../api/generated/@tanstack/react-query.gen";
+import type { ThreadResponse } from "../../api/generated/types.gen";
+import { IconButton, showToast } from "../../components";
+import { cacheThread } from "../../services/chat/threadListCache";
+
+export function MuteButton({ thread }: { thread: ThreadResponse }): ReactNode {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const { mutate, isPending } = useMutation({
+    ...updateThreadMutation(),
+    onSuccess(updatedThread) {
+      cacheThread(queryClient, updatedThread);
+      showToast(
+        updatedThread.isMuted
+          ? { title: t("chat.thread.mutedTitle"), message: t("chat.thread.mutedMessage") }
+          : { title: t("chat.thread.unmutedTitle") },
+      );
+    },
+    onError: (error) => showToast({ type: "error", title: getErrorMessage(error) }),
+  });
+
+  return (
+    <IconButton
+      icon={thread.isMuted ? VolumeSlash : VolumeHigh}
+      label={t(thread.isMuted ? "chat.thread.unmute" : "chat.thread.mute")}
+      color={thread.isMuted ? "accent" : undefined}
+      busy={isPending}
+      onPress={() => mutate({ path: { threadId: thread.id }, body: { isMuted: !thread.isMuted } })}
+    />
+  );
+}
