@@ -1,7 +1,13 @@
 import { randomUUID } from "node:crypto";
 
+import { expect, type Page } from "@playwright/test";
+
 import { createContract, sendContract } from "../../src/api/generated/sdk.gen";
 import type { TestMember } from "./Accounts";
+import type { AppLauncher } from "./AppLauncher";
+
+/** The Socket.IO packet that accepts a connection. */
+const CONNECT_PACKET_PREFIX = "40";
 
 /** Causes a "Contract to sign" notification for `worker`, and returns the contract's id. */
 export async function sendContractTo(worker: TestMember, admin: TestMember): Promise<string> {
@@ -15,4 +21,29 @@ export async function sendContractTo(worker: TestMember, admin: TestMember): Pro
   });
   await sendContract({ client: admin.client, path: { contractId: draft.id } });
   return draft.id;
+}
+
+export async function expectContractOpen(page: Page): Promise<void> {
+  await expect(page.getByRole("heading", { name: "Files" })).toBeVisible();
+}
+
+/** Opens the app and waits for its socket, so that it receives the next event. */
+export async function openAppConnected(
+  openApp: AppLauncher["openApp"],
+  member: TestMember,
+): Promise<Page> {
+  let connection: Promise<unknown> | undefined;
+  const page = await openApp(member, {
+    async beforeLaunch(newPage) {
+      connection = newPage
+        .waitForEvent("websocket")
+        .then((socket) =>
+          socket.waitForEvent("framereceived", ({ payload }) =>
+            String(payload).startsWith(CONNECT_PACKET_PREFIX),
+          ),
+        );
+    },
+  });
+  await connection;
+  return page;
 }
