@@ -97,7 +97,7 @@ test("allowing alerts registers the device", async ({ accounts, openApp }) => {
     (response) => response.url().endsWith("/devices") && response.request().method() === "POST",
   );
 
-  await getButton(page, "Turn on alerts").click();
+  await getButton(page, "Turn on").click();
 
   expect((await registration).status()).toBe(204);
 });

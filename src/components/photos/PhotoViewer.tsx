@@ -5,7 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
+import { scheduleOnRN } from "react-native-worklets";
+import { Gallery, type GalleryRefType, type VerticalPullOptions } from "react-native-zoom-toolkit";
 
 import { radii, spacing, themes, useReduceMotion } from "../../theme";
 import { ThemeContext } from "../../theme/useTheme";
@@ -20,6 +21,9 @@ import { PhotoViewerPage, type ViewerPhoto } from "./PhotoViewerPage";
 const MAX_ZOOM_SCALE = 4;
 /** The current photo and its two neighbours are mounted. */
 const MOUNTED_PAGE_COUNT = 3;
+/** In points and in points per second. */
+const CLOSE_DISTANCE = 120;
+const CLOSE_VELOCITY = 900;
 
 export interface PhotoViewerProps {
   photos: ViewerPhoto[];
@@ -67,6 +71,12 @@ function ViewerContent({
   const [failedIndexes, setFailedIndexes] = useState<number[]>([]);
   const currentPhoto = photos[index];
 
+  function closeAfterPull({ released, translateY, velocityY }: VerticalPullOptions): void {
+    "worklet";
+    const isPulledDown = translateY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY;
+    if (released && isPulledDown) scheduleOnRN(onClose);
+  }
+
   return (
     <>
       <View style={styles.gallery}>
@@ -80,7 +90,7 @@ function ViewerContent({
           gap={spacing.lg}
           tapOnEdgeToItem={false}
           onIndexChange={setIndex}
-          onSwipe={(direction) => direction === "down" && onClose()}
+          onVerticalPull={closeAfterPull}
           renderItem={(item, itemIndex) => (
             <PhotoViewerPage
               {...item}

@@ -1,3 +1,4 @@
+import { GallerySlash } from "iconsax-react-nativejs";
 import { type ReactNode, useState } from "react";
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
 import { fitContainer } from "react-native-zoom-toolkit";
@@ -38,7 +39,12 @@ export function PhotoViewerPage({
 
   return (
     <View style={[styles.page, fitContainer(aspectRatio ?? 1, windowSize)]}>
-      {aspectRatio === null && !hasFailed && <ActivityIndicator color={colors.text} />}
+      {aspectRatio === null &&
+        (hasFailed ? (
+          <GallerySlash size={48} color={colors.textSecondary} />
+        ) : (
+          <ActivityIndicator color={colors.text} />
+        ))}
       {/* The thumbnail is usually cached, so it shows at once and also offline. */}
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <PhotoImage {...imageProps} variant="thumbnail" />

@@ -12,11 +12,12 @@ export const notifications = {
   empty: {
     title: "Nothing here yet",
     message: "News about corrections, contracts, documents and pay will show up here.",
+    action: "Choose your alerts",
   },
   permission: {
-    title: "Don’t miss anything from work",
-    message: "Get an alert for new messages, decisions and documents that are about to expire.",
-    allow: "Turn on alerts",
+    title: "Get alerts from work",
+    message: "Hear about new messages, decisions and expiring documents right away.",
+    allow: "Turn on",
     dismiss: "Not now",
     deniedTitle: "Alerts are off on this phone",
     deniedMessage: "You’ll only see what’s new when you open Daymark.",

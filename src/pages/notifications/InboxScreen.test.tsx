@@ -116,7 +116,7 @@ it("restores the unread count when Mark all read fails", async () => {
 
 it("asks for the system permission only after the user agrees", async () => {
   const { user, adapters } = await renderInbox();
-  const allowButton = await screen.findByRole("button", { name: "Turn on alerts" });
+  const allowButton = await screen.findByRole("button", { name: "Turn on" });
   expect(adapters.notifications.permission).toBe("undetermined");
 
   await user.press(allowButton);
@@ -133,5 +133,5 @@ it("keeps a dismissed permission prompt hidden after a restart", async () => {
   await restart();
 
   await screen.findByText(TITLE);
-  expect(screen.queryByText("Turn on alerts")).not.toBeOnTheScreen();
+  expect(screen.queryByText("Turn on")).not.toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ import { PermissionPrompt } from "./PermissionCard";
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { memberships } = useAccount();
   const query = useInboxQuery();
   const unreadCount = query.data?.unreadCount;
@@ -20,6 +21,7 @@ export function InboxScreen(): ReactNode {
   const openNotification = useOpenNotification();
   const entries = buildInboxEntries(query.data?.items ?? []);
   const markAllAction = { label: t("notifications.markAllRead"), onPress: markAllRead };
+  const openSettings = (): void => navigation.navigate("NotificationSettings");
 
   function renderEntry({ dayLabel, ...entry }: InboxEntry, index: number): ReactElement {
     return (
@@ -41,7 +43,21 @@ export function InboxScreen(): ReactNode {
 
   return (
     <ListScreen
-      header={<InboxHeader unreadCount={unreadCount} />}
+      header={
+        <Header
+          title={t("notifications.title")}
+          status={
+            unreadCount !== undefined && t("notifications.unreadCount", { count: unreadCount })
+          }
+          trailing={
+            <IconButton
+              icon={Setting4}
+              label={t("notifications.settings.open")}
+              onPress={openSettings}
+            />
+          }
+        />
+      }
       query={query}
       items={entries}
       getKey={({ notification }) => notification.id}
@@ -52,24 +68,11 @@ export function InboxScreen(): ReactNode {
           icon={Notification}
           title={t("notifications.empty.title")}
           message={t("notifications.empty.message")}
-        />
-      }
-    />
-  );
-}
-
-function InboxHeader({ unreadCount }: { unreadCount: number | undefined }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Header
-      title={t("notifications.title")}
-      status={unreadCount !== undefined && t("notifications.unreadCount", { count: unreadCount })}
-      trailing={
-        <IconButton
-          icon={Setting4}
-          label={t("notifications.settings.open")}
-          onPress={() => navigation.navigate("NotificationSettings")}
+          action={{
+            variant: "tinted",
+            label: t("notifications.empty.action"),
+            onPress: openSettings,
+          }}
         />
       }
     />
