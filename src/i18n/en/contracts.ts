@@ -26,8 +26,8 @@ export const contracts = {
   tile: {
     proposals_one: "{{count}} proposal",
     proposals_other: "{{count}} proposals",
-    awaiting_one: "{{count}} not signed",
-    awaiting_other: "{{count}} not signed",
+    awaiting_one: "{{count}} unsigned",
+    awaiting_other: "{{count}} unsigned",
     drafts_one: "{{count}} draft",
     drafts_other: "{{count}} drafts",
     signed_one: "{{count}} signed",

@@ -14,6 +14,7 @@ export function AdminContractsTile(): ReactNode {
   return (
     <Tile
       icon={Edit2}
+      tone="info"
       title={t("contracts.title")}
       status={summary ? describeSummary(summary) : t("contracts.tile.unknown")}
       badgeCount={summary?.proposedCount}

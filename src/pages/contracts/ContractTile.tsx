@@ -20,6 +20,7 @@ export function ContractTile(): ReactNode {
     return (
       <Tile
         icon={Edit2}
+        tone="info"
         title={t("contracts.untitled")}
         status={t(data ? "contracts.tile.none" : "contracts.tile.unknown")}
         onPress={() => navigation.navigate("MemberContracts", { membershipId: membership.id })}
@@ -29,6 +30,7 @@ export function ContractTile(): ReactNode {
   return (
     <Tile
       icon={Edit2}
+      tone="info"
       title={t("contracts.untitled")}
       status={describeStatus(contract, membership).label}
       badgeCount={canSign(contract, membership) ? 1 : 0}

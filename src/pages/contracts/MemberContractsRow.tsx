@@ -3,7 +3,7 @@ import { Edit2 } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MenuRow } from "../../components";
+import { ListRow } from "../../components";
 import { useMembership } from "../../services/session/AccountProvider";
 import { useContractsQuery } from "./queries";
 import { describeStatus, findLastSent } from "./status";
@@ -15,7 +15,7 @@ export function MemberContractsRow({ membershipId }: { membershipId: string }): 
   const viewer = useMembership();
   const { data } = useContractsQuery({ membershipId });
   const contract = findLastSent(data) ?? data?.[0];
-  const value = contract
+  const subtitle = contract
     ? t("contracts.tile.versionAndStatus", {
         version: contract.version,
         status: describeStatus(contract, viewer).label,
@@ -23,10 +23,11 @@ export function MemberContractsRow({ membershipId }: { membershipId: string }): 
     : data && t("contracts.tile.none");
 
   return (
-    <MenuRow
+    <ListRow
       icon={Edit2}
-      label={t("contracts.title")}
-      value={value}
+      tone="info"
+      title={t("contracts.title")}
+      subtitle={subtitle}
       onPress={() => navigation.navigate("MemberContracts", { membershipId })}
     />
   );

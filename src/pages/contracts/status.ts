@@ -75,7 +75,7 @@ export function findLastSent(contracts: ContractResponse[] = []): ContractRespon
   return sortByVersion(contracts).find(({ status }) => status !== "draft");
 }
 
-/** The workplace's most pressing count, such as "2 not signed". */
+/** The workplace's most pressing count, such as "2 unsigned". */
 export function describeSummary(summary: ContractSummaryResponse): string {
   const counts = [
     ["proposals", summary.proposedCount],
