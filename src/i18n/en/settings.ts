@@ -33,6 +33,8 @@ export const settings = {
   unsent: {
     taps_one: "{{count}} clock tap hasn’t synced yet",
     taps_other: "{{count}} clock taps haven’t synced yet",
+    messages_one: "{{count}} message hasn’t been sent",
+    messages_other: "{{count}} messages haven’t been sent",
     notice: "Nothing is sent until you sign in again on this phone.",
   },
   signOutEverywhere: {
