@@ -74,7 +74,6 @@ export const team = {
     left: "Left",
     email: "Email",
     records: "Records",
-    recordsDescription: "Shifts, hours and estimated pay",
     allHistory: "See all",
     access: "Access",
     creatorNotice: "{{name}} created this workplace, so only they can change their own access.",

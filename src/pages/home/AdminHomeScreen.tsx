@@ -1,7 +1,8 @@
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
-import { Screen } from "../../components";
+import { Screen, TileRow } from "../../components";
+import { AdminContractsTile } from "../contracts/AdminContractsTile";
 import { InviteCard } from "../team/InviteCard";
 import { useColleagues } from "../team/queries";
 import { AttentionSection } from "./admin/AttentionSection";
@@ -25,6 +26,9 @@ export function AdminHomeScreen(): ReactNode {
       onRefresh={() => queryClient.refetchQueries({ type: "active" })}
     >
       <HomeDateRow />
+      <TileRow>
+        <AdminContractsTile />
+      </TileRow>
       {isAlone && <InviteCard />}
       <SetupChecklist />
       <WorkingSection />

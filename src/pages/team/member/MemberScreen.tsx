@@ -5,7 +5,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { invalidateTags } from "../../../api/queryClient";
-import { Header, ListRow, QueryState, RowGroup, Screen, SkeletonCards } from "../../../components";
+import { Header, MenuRow, QueryState, RowGroup, Screen, SkeletonCards } from "../../../components";
+import { MemberContractsRow } from "../../contracts/MemberContractsRow";
 import { RecentHistory } from "../history/RecentHistory";
 import { useMemberQuery } from "../queries";
 import { RateCard } from "../rates/RateCard";
@@ -35,12 +36,12 @@ export function MemberScreen({ route }: StaticScreenProps<{ membershipId: string
           <>
             <ProfileCard member={member} />
             <RowGroup>
-              <ListRow
+              <MenuRow
                 icon={Calendar}
-                title={t("team.member.records")}
-                subtitle={t("team.member.recordsDescription")}
+                label={t("team.member.records")}
                 onPress={() => navigation.navigate("MemberRecords", { membershipId })}
               />
+              <MemberContractsRow membershipId={membershipId} />
             </RowGroup>
             <RateCard member={member} />
             <RecentHistory membershipId={membershipId} />

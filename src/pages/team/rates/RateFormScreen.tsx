@@ -22,12 +22,12 @@ import {
   useUnsavedChanges,
 } from "../../../components";
 import { useMembership } from "../../../services/session/AccountProvider";
+import { useToday } from "../../../services/taps/useClock";
 import {
   createMoneySchema,
   formatDate,
   formatMoney,
   getCurrencySymbol,
-  getToday,
   parseMoney,
 } from "../../../utils";
 import { RATE_TAGS, useMemberQuery, useRatesQuery } from "../queries";
@@ -40,12 +40,13 @@ export function RateFormScreen({ route }: StaticScreenProps<{ membershipId: stri
   const { id: ownId, workplace } = useMembership();
   const { data: member } = useMemberQuery(membershipId);
   const { data: rates = [] } = useRatesQuery(membershipId);
-  const [today] = useState(() => getToday(workplace.utcOffsetMinutes));
+  const today = useToday();
+  const [initialValues] = useState({ hourlyRate: "", effectiveDate: today });
   const [isConfirming, setIsConfirming] = useState(false);
   const saving = useMutation({ ...setRateMutation(), meta: { invalidateTags: RATE_TAGS } });
 
   const form = useForm({
-    initialValues: { hourlyRate: "", effectiveDate: today },
+    initialValues,
     validationSchema: object({ hourlyRate: createMoneySchema(workplace) }),
     async onSubmit({ hourlyRate, effectiveDate }) {
       if (effectiveDate < today && !isConfirming) {

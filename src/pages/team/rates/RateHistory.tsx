@@ -20,8 +20,9 @@ import {
   SkeletonGroup,
 } from "../../../components";
 import { useMembership } from "../../../services/session/AccountProvider";
+import { useToday } from "../../../services/taps/useClock";
 import { spacing } from "../../../theme";
-import { formatDate, formatMoney, getToday } from "../../../utils";
+import { formatDate, formatMoney } from "../../../utils";
 import { RATE_TAGS, useRatesQuery } from "../queries";
 import { formatRate } from "./formatRate";
 
@@ -34,7 +35,7 @@ export function RateHistory({ membershipId, canEdit }: RateHistoryProps): ReactN
   const { t } = useTranslation();
   const { workplace } = useMembership();
   const query = useRatesQuery(membershipId);
-  const today = getToday(workplace.utcOffsetMinutes);
+  const today = useToday();
   const currentRate = query.data?.find((rate) => rate.effectiveDate <= today);
 
   function renderRate(rate: RateResponse): ReactNode {
