@@ -35,6 +35,7 @@ export const team = {
     done: "Done",
     invite: { title: "Invite your team", description: "Share the code so they can join." },
     rates: { title: "Set hourly rates", description: "So everyone sees their estimated pay." },
+    contract: { title: "Send a first contract", description: "They sign it on their phone." },
   },
   invite: {
     title: "Invite code",

@@ -18,12 +18,15 @@ import {
 } from "../../testing/teamFactories";
 import { AdminHomeScreen } from "./AdminHomeScreen";
 
+const NO_CONTRACTS = { draftCount: 0, awaitingCount: 0, proposedCount: 0, signedCount: 0 };
+
 const renderHome = () => renderScreen(<AdminHomeScreen />, { me: createAdminMe() });
 const workingMember = createRosterMember({ openShift: createRosterShift() });
 
 beforeEach(() => {
   mockMembers([OWN_MEMBER, createMember()]);
   mockRoster({ members: [workingMember] });
+  mockApi("GET /contracts/summary", NO_CONTRACTS);
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -132,6 +135,16 @@ describe("new workplace", () => {
     await renderHome();
 
     expect(await screen.findByText(/^1 of \d done$/)).toBeOnTheScreen();
+  });
+
+  it("hides the checklist once every step is done", async () => {
+    await renderHome();
+    await screen.findByText("Set up your workplace");
+    mockApi("GET /contracts/summary", { ...NO_CONTRACTS, awaitingCount: 1 });
+
+    act(() => getSocket().receiveEvent("data:changed", { tags: ["contracts"] }));
+
+    await waitFor(() => expect(screen.queryByText("Set up your workplace")).toBeNull());
   });
 
   it("keeps a dismissed checklist hidden after a restart", async () => {

@@ -26,11 +26,11 @@ export function AdminHomeScreen(): ReactNode {
       onRefresh={() => queryClient.refetchQueries({ type: "active" })}
     >
       <HomeDateRow />
+      {isAlone && <InviteCard />}
+      <SetupChecklist />
       <TileRow>
         <AdminContractsTile />
       </TileRow>
-      {isAlone && <InviteCard />}
-      <SetupChecklist />
       <WorkingSection />
       <AttentionSection />
       <OwnTimeSection />

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { Moneys, UserAdd, type Icon } from "iconsax-react-nativejs";
+import { Edit2, Moneys, UserAdd, type Icon } from "iconsax-react-nativejs";
 import { useTranslation } from "react-i18next";
 
+import { useContractSummary } from "../../contracts/queries";
 import { useColleagues } from "../../team/queries";
 
 export interface SetupStep {
@@ -38,6 +39,19 @@ function useRatesStep(): SetupStep {
   };
 }
 
+function useContractStep(): SetupStep {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const summary = useContractSummary();
+  return {
+    icon: Edit2,
+    title: t("team.checklist.contract.title"),
+    description: t("team.checklist.contract.description"),
+    isDone: summary && summary.awaitingCount + summary.signedCount > 0,
+    onPress: () => navigation.navigate("Contracts"),
+  };
+}
+
 export function useSetupSteps(): SetupStep[] {
-  return [useInviteStep(), useRatesStep()];
+  return [useInviteStep(), useRatesStep(), useContractStep()];
 }

@@ -126,6 +126,8 @@ export function describeAuditEntry(entry: AuditEntryResponse, currency: Currency
   return listLines(entry, currency).filter((line): line is string => Boolean(line));
 }
 
+/** Whether an admin set a rate from a past date. A contract's start date is agreed by both. */
 export function isBackdated({ action, after, createdAt }: AuditEntryResponse): boolean {
-  return action === "rate_set" && (after.effectiveDate ?? createdAt) < getDate(createdAt);
+  if (action !== "rate_set" || after.source === "contract" || !after.effectiveDate) return false;
+  return after.effectiveDate < getDate(createdAt);
 }
