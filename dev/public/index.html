@@ -26,6 +26,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A multiline TextInput grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* An iPhone's insets. A page cannot set env(), so this sets the padding that measures it. */
       body > [style*="safe-area-inset"] {
         padding: 47px 0 34px !important;

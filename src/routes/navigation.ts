@@ -1,4 +1,10 @@
-import { CommonActions, createNavigationContainerRef } from "@react-navigation/native";
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  type NavigationAction,
+  StackActions,
+} from "@react-navigation/native";
+import { hashKey } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { createStore, useStore } from "zustand";
 
@@ -31,6 +37,14 @@ export function openScreen(destination: Destination, workplaceId?: string): void
   requestStore.setState({ destination, workplaceId }, true);
 }
 
+function createNavigationAction({ name, params }: Destination): NavigationAction {
+  // `pop` returns to the existing tabs instead of pushing a second copy of them.
+  if (name === "Tabs") return CommonActions.navigate(name, params, { pop: true });
+  // `navigate` reuses an open screen of the same name, which would keep another record's input.
+  const hasSameParams = hashKey([navigationRef.getCurrentRoute()?.params]) === hashKey([params]);
+  return hasSameParams ? CommonActions.navigate(name, params) : StackActions.push(name, params);
+}
+
 /** Carries out `openScreen` requests. Call it in the parent of the navigation container. */
 export function useNavigationRequests(): void {
   const request = useStore(requestStore);
@@ -43,9 +57,7 @@ export function useNavigationRequests(): void {
 
     if (workplaceId === undefined || workplaceId === account.membership?.workplace.id) {
       requestStore.setState(null, true);
-      // `pop` returns to the existing tabs instead of pushing a second copy of them.
-      const options = { pop: destination.name === "Tabs" };
-      navigationRef.dispatch(CommonActions.navigate(destination.name, destination.params, options));
+      navigationRef.dispatch(createNavigationAction(destination));
     } else if (account.memberships.some(({ workplace }) => workplace.id === workplaceId)) {
       selectWorkplace(workplaceId);
     } else {

@@ -15,6 +15,7 @@ from dev.demo.contracts import load_contracts
 from dev.demo.corrections import load_corrections
 from dev.demo.documents import load_documents
 from dev.demo.food import load_food
+from dev.demo.notifications import mark_old_notifications_read
 from dev.demo.support import load_support
 from dev.demo.workplaces import load_workplaces
 from dev.fakes import FakeClock, FakeEmailSender, FakePushSender
@@ -27,6 +28,7 @@ FEATURE_LOADERS = [
     load_documents,
     load_food,
     load_support,
+    mark_old_notifications_read,
 ]
 
 

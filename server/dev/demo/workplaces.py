@@ -6,6 +6,7 @@ from daymark.accounts.passwords import PASSWORD_HASHER
 from daymark.core.context import Context
 from daymark.core.i18n import Language
 from daymark.workplaces.invites import assign_invite_code
+from daymark.workplaces.member_changes import deactivate_member
 from daymark.workplaces.memberships import add_member, create_workplace
 from daymark.workplaces.models import Membership, RateSource, Role, Workplace
 from daymark.workplaces.rates import set_rate
@@ -83,7 +84,9 @@ async def load_workplaces(context: Context) -> Demo:
             effective_date=cafe.get_local_date(context.now),
             source=RateSource.ADMIN,
         )
-    members["leo"].deactivated_at = now - timedelta(days=25)
+
+    context.now = now - timedelta(days=25)
+    await deactivate_member(context, admin, members["leo"])
 
     context.now = now - timedelta(days=1)
     await assign_invite_code(context, cafe)

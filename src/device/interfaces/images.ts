@@ -8,6 +8,8 @@ export interface AuthenticatedImageProps {
   accessibilityLabel: string;
   /** Defaults to `cover`. */
   contentFit?: "cover" | "contain";
+  /** Defaults to true: the image is decoded at the view's size, and blurs when zoomed. */
+  allowDownscaling?: boolean;
   style?: StyleProp<ImageStyle>;
   onLoad?: (size: { width: number; height: number }) => void;
   /** To retry, remount the image with a new React `key`. */

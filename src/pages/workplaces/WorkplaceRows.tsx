@@ -3,7 +3,8 @@ import { Key, Shop, ShopAdd, TickCircle } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DividedRows, ListRow, playHaptic, RowGroup } from "../../components";
+import { Badge, DividedRows, ListRow, playHaptic, RowGroup } from "../../components";
+import { useUnreadCounts } from "../../services/chat/hooks";
 import { useAccount } from "../../services/session/AccountProvider";
 import { useTheme } from "../../theme";
 import { useEnterWorkplace } from "./useEnterWorkplace";
@@ -19,6 +20,7 @@ export function MembershipRows({ onCloseSheet }: RowsProps): ReactNode {
   const { colors } = useTheme();
   const account = useAccount();
   const enterWorkplace = useEnterWorkplace();
+  const unreadCounts = useUnreadCounts();
   const Container = onCloseSheet ? DividedRows : RowGroup;
   const memberships = [...account.memberships].sort(
     (left, right) => Number(right.active) - Number(left.active),
@@ -38,7 +40,13 @@ export function MembershipRows({ onCloseSheet }: RowsProps): ReactNode {
             tone={active ? "accent" : "neutral"}
             title={workplace.name}
             subtitle={t(`workplaces.roles.${active ? role : "former"}`)}
-            trailing={isSelected && <TickCircle size={22} variant="Bold" color={colors.primary} />}
+            trailing={
+              isSelected ? (
+                <TickCircle size={22} variant="Bold" color={colors.primary} />
+              ) : (
+                <Badge count={unreadCounts.byWorkplaceId[workplace.id]} />
+              )
+            }
             chevron={!account.membership}
             onPress={() => {
               playHaptic("selection");
