@@ -1,0 +1,122 @@
+import type { Page } from "@playwright/test";
+
+import { withdrawContract } from "../../src/api/generated/sdk.gen";
+import { capture, expect, setOffline, test } from "../support";
+import {
+  completeSignatureForm,
+  createSentContract,
+  openContractToSign,
+  openWorkplaceContracts,
+} from "../support/contracts";
+import { getButton, getField } from "../support/forms";
+
+const FULL_CHECK = { hasVariants: true, hasAxeScan: true };
+
+async function scrollToHeading(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
+}
+
+test("the workplace's contracts", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("dana"));
+  await openWorkplaceContracts(page);
+  await expect(getButton(page, /Jun Lee.*Proposal/)).toBeVisible();
+  await capture(page, "contracts/admin-list", FULL_CHECK);
+
+  await getButton(page, /Jun Lee.*Proposal/).click();
+  await capture(page, "contracts/admin-proposal", FULL_CHECK);
+  await getButton(page, "Withdraw").click();
+  await capture(page, "contracts/withdraw");
+  await getButton(page, "Cancel").click();
+
+  await getButton(page, "New version").click();
+  await getButton(page, "Add to special terms").click();
+  await capture(page, "contracts/editor", FULL_CHECK);
+  await scrollToHeading(page, /^Special terms/);
+  await capture(page, "contracts/editor-special-terms", FULL_CHECK);
+  await getField(page, "Special term 2").fill("Free pizza 🍕");
+  await getButton(page, "Send").click();
+  await expect(getButton(page, "Send contract")).toBeVisible();
+  await capture(page, "contracts/send");
+  await getButton(page, "Send contract").click();
+  await expect(page.getByText(/The PDF can’t show/)).toBeVisible();
+  await capture(page, "contracts/send-refused");
+  await getButton(page, "Cancel").click();
+
+  await getButton(page, "Preview").click();
+  await expect(getButton(page, "Delete draft")).toBeVisible();
+  await capture(page, "contracts/draft", FULL_CHECK);
+});
+
+test("a workplace without contracts", async ({ accounts, openApp }) => {
+  const admin = await accounts.createAdmin();
+  await accounts.createWorker(admin);
+  const page = await openApp(admin);
+  await openWorkplaceContracts(page);
+  await expect(page.getByText("Nothing waiting to be signed")).toBeVisible();
+  await capture(page, "contracts/admin-empty");
+
+  await getButton(page, "New contract").click();
+  await capture(page, "contracts/choose-member");
+  await page.getByRole("radio", { name: "Mina Kim" }).click();
+  await getButton(page, "Send").click();
+  await expect(page.getByText("Describe the duties.")).toBeVisible();
+  await capture(page, "contracts/editor-errors");
+});
+
+test("loading and failing", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("dana"));
+  await page.route("**/contracts?*status=*", () => {});
+  await openWorkplaceContracts(page);
+  await capture(page, "contracts/loading");
+
+  await page.route("**/contracts?*status=*", (route) => route.abort());
+  await page.getByRole("tab", { name: "Drafts" }).click();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await capture(page, "contracts/error");
+});
+
+test("a withdrawn contract with long text", async ({ accounts, openApp }) => {
+  const admin = await accounts.createAdmin();
+  const worker = await accounts.createWorker(admin);
+  const duties = "Prepare drinks, keep the counter stocked and train new colleagues. ".repeat(3);
+  const { id: contractId } = await createSentContract(admin, worker, {
+    workerName: "Maria Fernanda de los Ángeles Rodríguez-Villanueva",
+    fields: { startDate: "2027-05-01", hourlyRate: 1950, weeklyHours: 37.5, duties },
+    specialTerms: [],
+  });
+  const page = await openApp(worker);
+  await openContractToSign(page);
+  await withdrawContract({ client: admin.client, path: { contractId } });
+  await expect(page.getByText(/This version was withdrawn/)).toBeVisible();
+  await capture(page, "contracts/withdrawn");
+});
+
+test("proposing and signing", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("mina"));
+  await openContractToSign(page);
+  await capture(page, "contracts/to-sign", FULL_CHECK);
+  await getButton(page, "Propose a change").click();
+  await capture(page, "contracts/propose", FULL_CHECK);
+  await getButton(page, "Back").click();
+
+  await getButton(page, "Sign").click();
+  await scrollToHeading(page, "Your signature");
+  await capture(page, "contracts/signature-missing", FULL_CHECK);
+  await completeSignatureForm(page);
+  await scrollToHeading(page, "Special terms");
+  await capture(page, "contracts/signature");
+  await setOffline(page, true);
+  await getButton(page, "Sign").click();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await scrollToHeading(page, "Your signature");
+  await capture(page, "contracts/signature-offline");
+
+  await setOffline(page, false);
+  await getButton(page, "Retry").click();
+  await expect(getButton(page, "Open PDF")).toBeVisible();
+  await scrollToHeading(page, "Signature");
+  await capture(page, "contracts/signed", FULL_CHECK);
+  await getButton(page, /^v1/).click();
+  await expect(getButton(page, "Open v2")).toBeVisible();
+  await capture(page, "contracts/superseded");
+});
