@@ -50,7 +50,9 @@ async def apply_contract_rate(context: Context, access: ContractAccess) -> None:
     for rate in await list_rates(context, worker):
         is_later = rate.effective_date > min(today, effective_date)
         if rate.source is RateSource.CONTRACT and is_later:
-            await remove_rate(context, actor=worker, subject=worker, rate=rate)
+            await remove_rate(
+                context, actor=worker, subject=worker, rate=rate, source=RateSource.CONTRACT
+            )
     await set_rate(
         context,
         actor=worker,
