@@ -28,11 +28,19 @@ async def find_membership(context: Context, user: User, workplace_id: UUID) -> M
     )
 
 
-async def get_own_membership(context: Context, user: User, workplace_id: UUID | None) -> Membership:
-    """Return the user's membership, active or not. One membership needs no `workplace_id`."""
+async def get_own_membership(
+    context: Context, user: User, workplace_id: UUID | None, *, for_update: bool = False
+) -> Membership:
+    """Return the user's membership, active or not. One membership needs no `workplace_id`.
+
+    `for_update` takes the lock of `lock_membership` in the same round trip.
+    """
     query = select(Membership).where(Membership.user_id == user.id)
     if workplace_id is not None:
         query = query.where(Membership.workplace_id == workplace_id)
+    if for_update:
+        query = query.with_for_update(of=Membership, key_share=True)
+        query = query.execution_options(populate_existing=True)
     memberships = (await context.session.scalars(query)).all()
     if not memberships:
         raise NotFoundError("workplace", workplace_id or f"of user {user.id}")

@@ -107,7 +107,7 @@ async def remove_rate(
     actor: Membership,
     subject: Membership,
     rate: HourlyRate,
-    source: RateSource = RateSource.CONTRACT,
+    source: RateSource,
 ) -> None:
     """Remove a rate that has not taken effect yet. `source` is the cause of the removal."""
     await preserve_closed_months(context, subject)
