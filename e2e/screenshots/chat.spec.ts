@@ -73,7 +73,7 @@ test("new message", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("dana"), GRANTED);
   await openMessagesTab(page);
   await page.getByRole("button", { name: "New message" }).click();
-  await expect(page.getByText("Priya Nair")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Priya Nair", exact: true })).toBeVisible();
   await capture(page, "chat/new-message");
 
   await page.getByRole("searchbox").fill("zed");

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { Edit, MessageAdd1 } from "iconsax-react-nativejs";
+import { Edit, Profile2User } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -36,7 +36,7 @@ function ThreadList(): ReactNode {
   const directThreadPrompt = (
     <Card>
       <EmptyState
-        icon={MessageAdd1}
+        icon={Profile2User}
         title={t("chat.list.emptyTitle")}
         message={t("chat.list.emptyMessage")}
         action={{ label: t("chat.list.emptyAction"), variant: "tinted", onPress: openNewMessage }}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { People, VolumeSlash } from "iconsax-react-nativejs";
+import { Shop, VolumeSlash } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -69,7 +69,7 @@ export function ThreadRow({ thread, draft }: { thread: ThreadResponse; draft?: D
       onPress={() => navigation.navigate("Thread", { threadId })}
     >
       {thread.type === "channel" ? (
-        <IconTile icon={People} size={AVATAR_SIZE} />
+        <IconTile icon={Shop} size={AVATAR_SIZE} />
       ) : (
         <Avatar name={title} size={AVATAR_SIZE} />
       )}

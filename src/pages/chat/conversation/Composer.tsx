@@ -117,6 +117,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: 11,
     paddingBottom: 11,
     borderRadius: radii.card,
+    outlineStyle: "solid",
     outlineWidth: 0,
     color: colors.text,
     backgroundColor: colors.surface,

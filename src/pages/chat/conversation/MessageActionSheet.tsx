@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { setStringAsync } from "expo-clipboard";
-import { Copy, Eye, Flag, Link21, MessageText, Refresh2, Trash } from "iconsax-react-nativejs";
+import { Copy, Eye, Flag, Link21, Message, Refresh2, Trash } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -67,7 +67,7 @@ export function MessageActionSheet({
     const isOwn = sent.senderId === ownId;
     return [
       parentId === null && {
-        icon: MessageText,
+        icon: Message,
         label: t("chat.actions.comment"),
         onPress: () =>
           navigation.navigate("Comments", { threadId: sent.threadId, messageId: sent.id }),

@@ -97,11 +97,12 @@ export function MessageBubble({ message, isOwn }: MessageBubbleProps): ReactNode
   );
 }
 
-const useStyles = createStyles(({ colors, tones }) => ({
+const useStyles = createStyles(({ colors, scheme, tones }) => ({
   bubble: { maxWidth: "100%", borderRadius: BUBBLE_RADIUS },
   own: { backgroundColor: colors.primary },
-  received: { backgroundColor: colors.surface },
-  tombstone: { borderWidth: 1, borderColor: colors.divider },
+  // The dark surface is too close to the page to outline a bubble.
+  received: { backgroundColor: scheme === "dark" ? colors.input : colors.surface },
+  tombstone: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.controlOutline },
   text: { minWidth: 44, paddingHorizontal: 14, paddingVertical: 11 },
   shrink: { flexShrink: 1 },
   withPhoto: { width: PHOTO_BUBBLE_WIDTH, padding: PHOTO_INSET },

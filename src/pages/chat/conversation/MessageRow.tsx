@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { MessageText } from "iconsax-react-nativejs";
+import { Message } from "iconsax-react-nativejs";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -27,7 +27,7 @@ function CommentsLink({ message, commentCount }: MessageRowProps): ReactNode {
     <Pressable hitSlop={CAPTION_HIT_SLOP} onPress={() => navigation.navigate("Comments", params)}>
       <Pill
         tone="accent"
-        icon={MessageText}
+        icon={Message}
         label={t("chat.message.comments", { count: commentCount })}
       />
     </Pressable>

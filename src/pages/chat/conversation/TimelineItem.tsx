@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { MessageText } from "iconsax-react-nativejs";
+import { Message } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -20,7 +20,12 @@ function DaySeparator({ date }: { date: string }): ReactNode {
 
 function LabeledDivider({ label, isAccent }: { label: string; isAccent?: boolean }): ReactNode {
   const { colors } = useTheme();
-  const lineStyle = [styles.line, { backgroundColor: isAccent ? colors.progress : colors.divider }];
+  const lineStyle = [
+    styles.line,
+    isAccent
+      ? { backgroundColor: colors.progress }
+      : { backgroundColor: colors.controlOutline, opacity: 0.3 },
+  ];
   return (
     <Row style={styles.divider}>
       <View style={lineStyle} />
@@ -46,7 +51,7 @@ function CommentNotice({
   return (
     <View style={styles.notice}>
       <ListRow
-        icon={MessageText}
+        icon={Message}
         tone={hasFailed ? "danger" : "accent"}
         title={
           hasFailed ? t("chat.message.commentNotSent") : t("chat.message.commentedBy", { name })
