@@ -115,6 +115,40 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "document_types",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workplace_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "icon",
+            sa.Enum(
+                "general",
+                "identity",
+                "permit",
+                "health",
+                "bank",
+                "certificate",
+                name="documenticon",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("renewal_days", sa.Integer(), nullable=True),
+        sa.Column("reminder_lead_days", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workplace_id"],
+            ["workplaces.id"],
+            name=op.f("fk_document_types_workplace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_document_types")),
+    )
+    op.create_index(
+        op.f("ix_document_types_workplace_id"), "document_types", ["workplace_id"], unique=False
+    )
+    op.create_table(
         "food_options",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -267,6 +301,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token", name=op.f("pk_devices")),
     )
     op.create_index(op.f("ix_devices_session_id"), "devices", ["session_id"], unique=False)
+    op.create_table(
+        "document_exemptions",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("type_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_document_exemptions_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["type_id"],
+            ["document_types.id"],
+            name=op.f("fk_document_exemptions_type_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("membership_id", "type_id", name=op.f("pk_document_exemptions")),
+    )
+    op.create_index(
+        op.f("ix_document_exemptions_type_id"), "document_exemptions", ["type_id"], unique=False
+    )
     op.create_table(
         "hourly_rates",
         sa.Column("membership_id", sa.Uuid(), nullable=False),
@@ -519,6 +574,47 @@ def upgrade() -> None:
         ["membership_id"],
         unique=False,
         postgresql_where=sa.text("ended_at IS NULL OR is_flagged"),
+    )
+    op.create_table(
+        "submitted_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("type_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.Date(), nullable=True),
+        sa.Column("is_expiry_derived", sa.Boolean(), nullable=False),
+        sa.Column("resubmission_note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_submitted_documents_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["type_id"],
+            ["document_types.id"],
+            name=op.f("fk_submitted_documents_type_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_submitted_documents")),
+        sa.UniqueConstraint(
+            "membership_id",
+            "idempotency_key",
+            name=op.f("uq_submitted_documents_membership_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_submitted_documents_type_id"), "submitted_documents", ["type_id"], unique=False
+    )
+    op.create_index(
+        "uq_submitted_documents_current",
+        "submitted_documents",
+        ["type_id", "membership_id"],
+        unique=True,
+        postgresql_where=sa.text("is_current"),
     )
     op.create_table(
         "threads",
@@ -807,6 +903,57 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
+        "document_pages",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("page_index", sa.Integer(), nullable=False),
+        sa.Column("media_key", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["submitted_documents.id"],
+            name=op.f("fk_document_pages_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_key"],
+            ["media_files.key"],
+            name=op.f("fk_document_pages_media_key"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("document_id", "page_index", name=op.f("pk_document_pages")),
+    )
+    op.create_index(
+        op.f("ix_document_pages_media_key"), "document_pages", ["media_key"], unique=False
+    )
+    op.create_table(
+        "document_reminders",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("lead_date", "expiry_day", name="remindertype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("expiry_date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("emailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_failure_count", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["submitted_documents.id"],
+            name=op.f("fk_document_reminders_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "document_id", "type", "expiry_date", name=op.f("pk_document_reminders")
+        ),
+    )
+    op.create_index(
+        "ix_document_reminders_unemailed",
+        "document_reminders",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("emailed_at IS NULL"),
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -934,6 +1081,14 @@ def downgrade() -> None:
     )
     op.drop_table("messages")
     op.drop_index(
+        "ix_document_reminders_unemailed",
+        table_name="document_reminders",
+        postgresql_where=sa.text("emailed_at IS NULL"),
+    )
+    op.drop_table("document_reminders")
+    op.drop_index(op.f("ix_document_pages_media_key"), table_name="document_pages")
+    op.drop_table("document_pages")
+    op.drop_index(
         "uq_correction_requests_pending_shift",
         table_name="correction_requests",
         postgresql_where=sa.text("status = 'pending'"),
@@ -971,6 +1126,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_threads_second_member_id"), table_name="threads")
     op.drop_table("threads")
     op.drop_index(
+        "uq_submitted_documents_current",
+        table_name="submitted_documents",
+        postgresql_where=sa.text("is_current"),
+    )
+    op.drop_index(op.f("ix_submitted_documents_type_id"), table_name="submitted_documents")
+    op.drop_table("submitted_documents")
+    op.drop_index(
         "ix_shifts_unsettled",
         table_name="shifts",
         postgresql_where=sa.text("ended_at IS NULL OR is_flagged"),
@@ -996,6 +1158,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_media_files_expires_at"), table_name="media_files")
     op.drop_table("media_files")
     op.drop_table("hourly_rates")
+    op.drop_index(op.f("ix_document_exemptions_type_id"), table_name="document_exemptions")
+    op.drop_table("document_exemptions")
     op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
     op.drop_table("devices")
     op.drop_index(op.f("ix_audit_entries_workplace_id_created_at_id"), table_name="audit_entries")
@@ -1005,6 +1169,8 @@ def downgrade() -> None:
     op.drop_table("memberships")
     op.drop_table("inquiries")
     op.drop_table("food_options")
+    op.drop_index(op.f("ix_document_types_workplace_id"), table_name="document_types")
+    op.drop_table("document_types")
     op.drop_table("disabled_notification_categories")
     op.drop_table("closed_months")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
