@@ -54,8 +54,8 @@ export const home = {
       "Can’t reach Daymark yet. {{count}} taps are saved on this phone and will sync by themselves.",
   },
   notRecorded: {
-    in: "Your start at {{time}} wasn’t recorded",
-    out: "Your end at {{time}} wasn’t recorded",
+    in: "Your {{time}} start on {{date}} wasn’t recorded",
+    out: "Your {{time}} end on {{date}} wasn’t recorded",
   },
   rejectionReasons: {
     ignored: "It came within a minute of another tap.",
@@ -66,7 +66,7 @@ export const home = {
   dismiss: "Dismiss",
   flaggedShift: {
     openTitle: "Did you forget to end work?",
-    openMessage: "Your shift from {{start}} has been open for more than 16 hours.",
+    openMessage: "Your shift of {{date}} has been open for over 16 hours.",
     endedTitle: "A shift needs correction",
     endedMessage: "Your shift on {{date}} was recorded as {{duration}}.",
   },

@@ -19,9 +19,11 @@ export const records = {
   },
   emptyMonth: {
     title: "No shifts this month",
-    own: "Each day you start and end work shows up here.",
-    other: "Each day {{name}} starts and ends work shows up here.",
+    own: "The days you work show up here.",
+    other: "Nothing was recorded for {{name}}.",
   },
+  /** A day's time in a calendar cell that is too narrow for one line. */
+  stackedDuration: "{{hours}}h\n{{minutes}}m",
   marks: {
     working: "Working",
     needsCorrection: "Needs correction",
@@ -39,6 +41,7 @@ export const records = {
   break: "Break · {{duration}}",
   day: {
     summary: "{{duration}} · {{pay}} estimated",
+    inProgress: "Shift in progress",
     noTime: "No time recorded",
     emptyTitle: "No shifts on this day",
     emptyMessage: "Nothing was recorded. A shift shows up on the day it started.",

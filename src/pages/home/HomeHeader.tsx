@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   dateRow: {
     minHeight: sizes.touchTarget,
     alignContent: "center",
-    marginBottom: -spacing.xs,
+    marginVertical: -spacing.xs,
     paddingLeft: spacing.xs,
   },
 });

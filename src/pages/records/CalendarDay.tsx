@@ -1,8 +1,16 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Pressable, Text } from "../../components";
-import { type Colors, COMPACT_MAX_FONT_SCALE, createStyles, radii, useTheme } from "../../theme";
+import {
+  type Colors,
+  COMPACT_MAX_FONT_SCALE,
+  createStyles,
+  radii,
+  useCompactLayout,
+  useTheme,
+} from "../../theme";
 import { formatDate, formatDuration, formatSpokenDuration, parseDate } from "../../utils";
 import type { DayNotice } from "./dayNotices";
 
@@ -32,6 +40,7 @@ export function CalendarDay({
 }: CalendarDayProps): ReactNode {
   const styles = useStyles();
   const { colors, tones } = useTheme();
+  const isCompact = useCompactLayout();
   const isFuture = date > today;
   const labelParts = [
     formatDate(date, "weekdayLong"),
@@ -58,25 +67,38 @@ export function CalendarDay({
       >
         {parseDate(date).getUTCDate()}
       </Text>
-      {minutes !== undefined && (
-        <Text
-          variant="micro"
-          align="center"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          style={styles.duration}
-        >
-          {formatDuration(minutes)}
-        </Text>
-      )}
+      {minutes !== undefined && <DayDuration minutes={minutes} isStacked={isCompact} />}
       {notice && <View style={[styles.dot, { backgroundColor: tones[notice.tone].text }]} />}
     </Pressable>
   );
 }
 
+function DayDuration({ minutes, isStacked }: { minutes: number; isStacked: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const parts = { hours: Math.floor(minutes / 60), minutes: String(minutes % 60).padStart(2, "0") };
+  return (
+    <Text
+      variant="micro"
+      align="center"
+      numberOfLines={isStacked ? 2 : 1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      style={styles.duration}
+    >
+      {isStacked ? t("records.stackedDuration", parts) : formatDuration(minutes)}
+    </Text>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
-  day: { minHeight: 50, alignItems: "center", paddingTop: 6, borderRadius: radii.tile },
+  day: {
+    flexGrow: 1,
+    minHeight: 50,
+    alignItems: "center",
+    paddingVertical: 6,
+    borderRadius: radii.tile,
+  },
   todayOutline: {
     position: "absolute",
     inset: 0,
@@ -91,5 +113,5 @@ const useStyles = createStyles(({ colors }) => ({
     marginTop: 1,
     letterSpacing: -0.3,
   },
-  dot: { position: "absolute", top: 5, right: 4, width: 7, height: 7, borderRadius: radii.full },
+  dot: { position: "absolute", top: 4, right: 3, width: 7, height: 7, borderRadius: radii.full },
 }));

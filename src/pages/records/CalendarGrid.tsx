@@ -41,7 +41,7 @@ export function CalendarGrid({
         ))}
       </Row>
       {listMonthWeeks(month).map((dates, weekIndex) => (
-        <Row key={weekIndex} gap="none">
+        <Row key={weekIndex} gap="none" align="stretch">
           {dates.map((date, dayIndex) => (
             <View key={dayIndex} style={styles.cell}>
               {date && (

@@ -9,7 +9,7 @@ import { Card, ErrorState, Header, ListRow, MonthSelector, Pill, Screen } from "
 import { useMembership } from "../../services/session/AccountProvider";
 import { useToday } from "../../services/taps/useClock";
 import { spacing } from "../../theme";
-import { formatDate, getMonth } from "../../utils";
+import { formatDate, formatMonth, getMonth } from "../../utils";
 import { RejectedTapBanners } from "../home/clock/RejectedTapBanners";
 import { CalendarGrid } from "./CalendarGrid";
 import { listDayNotices } from "./dayNotices";
@@ -52,7 +52,9 @@ export function MonthRecords({ membershipId, initialMonth }: MonthRecordsProps):
   const title = isOwn || !records ? t("records.title") : records.displayName;
   return (
     <Screen
-      header={<Header title={title} status={records && getStatusLine(records)} />}
+      header={
+        <Header title={title} status={records ? getStatusLine(records) : formatMonth(month)} />
+      }
       onRefresh={refetch}
     >
       {records && <FormerMemberBanner records={records} />}

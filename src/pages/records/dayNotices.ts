@@ -4,7 +4,7 @@ import type { MonthRecordsResponse, ShiftResponse } from "../../api/generated/ty
 import { i18n } from "../../i18n";
 import type { Tap } from "../../services/taps/tapQueue";
 import type { Tone } from "../../theme";
-import { formatTime, formatTimeRange, getDate } from "../../utils";
+import { formatDuration, formatTime, formatTimeRange, getDate } from "../../utils";
 
 /** Something unsettled on a day: a dot in the calendar and a row under it. */
 export interface DayNotice {
@@ -23,7 +23,9 @@ export function formatShiftTimes({ start, end }: ShiftResponse): string {
 }
 
 function createShiftNotice(shift: ShiftResponse): DayNotice {
-  const notice = { key: shift.id, date: shift.date, description: formatShiftTimes(shift) };
+  const description =
+    shift.minutes === null ? formatShiftTimes(shift) : formatDuration(shift.minutes);
+  const notice = { key: shift.id, date: shift.date, description };
   return shift.needsCorrection
     ? { ...notice, label: i18n.t("records.marks.needsCorrection"), tone: "danger", icon: Warning2 }
     : { ...notice, label: i18n.t("records.marks.working"), tone: "success", icon: Timer1 };

@@ -4,18 +4,17 @@ import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { getAttendanceStatusOptions } from "../../api/generated/@tanstack/react-query.gen";
 import { invalidateTags } from "../../api/queryClient";
 import { showToast } from "../../components";
-import { i18n } from "../../i18n";
-import { formatTime } from "../../utils";
 import { useAccount } from "../session/AccountProvider";
 import { useSession } from "../session/SessionProvider";
 import { useUserStore } from "../storage/UserStoreProvider";
+import { getNotRecordedText } from "./notRecordedText";
 import { type Tap, TAP_QUEUE_STORE } from "./tapQueue";
 import { startTapSender } from "./tapSender";
 
 function showNotRecordedToast({ type, time }: Tap): void {
   showToast({
     type: "error",
-    title: i18n.t(`home.notRecorded.${type}`, { time: formatTime(time.timestamp) }),
+    title: getNotRecordedText(type, time.timestamp),
   });
 }
 

@@ -1,4 +1,4 @@
-import { Login, Logout } from "iconsax-react-nativejs";
+import { LoginCurve, LogoutCurve } from "iconsax-react-nativejs";
 import { type ReactNode, useEffect, useId, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -33,7 +33,7 @@ export function ClockButton({ clock }: { clock: Clock }): ReactNode {
 
   const type = getNextTapType(clock.state);
   const label = t(`home.button.${type}`);
-  const ButtonIcon = type === "in" ? Login : Logout;
+  const ButtonIcon = type === "in" ? LoginCurve : LogoutCurve;
   const [startColor, endColor, shadowColor] =
     type === "in"
       ? [colors.clockOffStart, colors.clockOffEnd, `${colors.clockOffStart}55`]

@@ -58,6 +58,9 @@ const styles = StyleSheet.create({
   dial: {
     width: RING_SIZE,
     height: RING_SIZE,
+    // The pills sit in the corners, so the ring can rise between them.
+    marginTop: -spacing.sm,
+    marginBottom: -2,
     alignSelf: "center",
     alignItems: "center",
     justifyContent: "center",

@@ -7,9 +7,10 @@ import type { ShiftResponse, TapConflictResponse } from "../../../api/generated/
 import { Banner } from "../../../components";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { isShiftOverdue } from "../../../services/taps/clockState";
+import { getNotRecordedText } from "../../../services/taps/notRecordedText";
 import type { Clock } from "../../../services/taps/useClock";
 import { useLiveValue } from "../../../services/taps/useLiveValue";
-import { formatDate, formatDateTime, formatDuration, formatTime } from "../../../utils";
+import { formatDate, formatDuration, formatTime } from "../../../utils";
 import { getConflictReasonText } from "../../records/conflictText";
 import { RejectedTapBanners } from "./RejectedTapBanners";
 import { useIsSyncDelayed } from "./useIsSyncDelayed";
@@ -41,11 +42,12 @@ export function ClockNotices({ clock }: { clock: Clock }): ReactNode {
 function FlaggedShiftBanner({ shift }: { shift: ShiftResponse }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const date = formatDate(shift.date, "weekdayShort");
   const message =
     shift.minutes === null
-      ? t("home.flaggedShift.openMessage", { start: formatDateTime(shift.start, "weekdayShort") })
+      ? t("home.flaggedShift.openMessage", { date })
       : t("home.flaggedShift.endedMessage", {
-          date: formatDate(shift.date, "weekdayShort"),
+          date,
           duration: formatDuration(shift.minutes),
         });
   return (
@@ -69,9 +71,7 @@ function ConflictBanner({ conflict }: { conflict: TapConflictResponse }): ReactN
     <Banner
       tone="danger"
       icon={Warning2}
-      title={t(`home.notRecorded.${conflict.type}`, {
-        time: formatDateTime(conflict.effectiveTime, "short"),
-      })}
+      title={getNotRecordedText(conflict.type, conflict.effectiveTime)}
       message={getConflictReasonText(conflict)}
       action={{
         label: t("home.review"),

@@ -5,9 +5,9 @@ import { useStore } from "zustand";
 
 import { Banner, showToast } from "../../../components";
 import { useUserStore } from "../../../services/storage/UserStoreProvider";
+import { getNotRecordedText } from "../../../services/taps/notRecordedText";
 import { type RejectedTap, removeTap, TAP_QUEUE_STORE } from "../../../services/taps/tapQueue";
 import { useTapQueue } from "../../../services/taps/useClock";
-import { formatDateTime } from "../../../utils";
 
 const EXPLAINED_REASONS = ["ignored", "membership_inactive", "account_locked"] as const;
 
@@ -36,9 +36,7 @@ export function RejectedTapBanners(): ReactNode {
             key={tap.idempotencyKey}
             tone={reason === "ignored" ? "warning" : "danger"}
             icon={Warning2}
-            title={t(`home.notRecorded.${tap.type}`, {
-              time: formatDateTime(tap.time.timestamp, "short"),
-            })}
+            title={getNotRecordedText(tap.type, tap.time.timestamp)}
             message={t(`home.rejectionReasons.${reason}`)}
             action={{ label: t("home.dismiss"), onPress: () => dismissTap(tap) }}
           />

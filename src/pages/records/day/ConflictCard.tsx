@@ -27,12 +27,12 @@ export function ConflictCard({ conflict }: { conflict: TapConflictResponse }): R
         icon={Warning2}
         tone={tone}
         title={t(`records.tap.${conflict.type}`, { time: formatTime(conflict.effectiveTime) })}
-        subtitle={t("records.conflict.synced", {
-          time: formatDateTime(conflict.serverTime, "short"),
-        })}
+        subtitle={getConflictReasonText(conflict)}
         status={<Pill tone={tone} label={t(`records.marks.${mark}`)} />}
       />
-      <Text color="secondary">{getConflictReasonText(conflict)}</Text>
+      <Text variant="meta">
+        {t("records.conflict.synced", { time: formatDateTime(conflict.serverTime, "short") })}
+      </Text>
       {!conflict.isResolved && (
         <ButtonRow>
           <Button

@@ -30,9 +30,12 @@ export function DayDetailScreen({ route: { params } }: DayDetailProps): ReactNod
   const { date, membershipId = ownId } = params;
   const query = useMonthRecordsQuery(membershipId, getMonth(date));
 
-  function getSummary({ dailyTotals }: MonthRecordsResponse): string {
+  function getSummary({ dailyTotals, shifts }: MonthRecordsResponse): string {
     const total = dailyTotals.find((dailyTotal) => dailyTotal.date === date);
-    if (!total) return t("records.day.noTime");
+    if (!total) {
+      const hasOpenShift = shifts.some((shift) => shift.date === date && !shift.end);
+      return t(hasOpenShift ? "records.day.inProgress" : "records.day.noTime");
+    }
     const duration = formatDuration(total.minutes);
     if (total.estimatedPay === null) return duration;
     return t("records.day.summary", { duration, pay: formatMoney(total.estimatedPay, workplace) });

@@ -51,9 +51,11 @@ export function ShiftCard({ shift, span, children }: ShiftCardProps): ReactNode 
             </Text>
             <Text variant="meta">{shift.isVoided ? t("records.voidedShiftHint") : duration}</Text>
           </Stack>
-          {listShiftMarks(shift).map((mark) => (
-            <Pill key={mark} tone={MARK_TONES[mark]} label={t(`records.marks.${mark}`)} />
-          ))}
+          <Row wrap gap="xs" style={styles.marks}>
+            {listShiftMarks(shift).map((mark) => (
+              <Pill key={mark} tone={MARK_TONES[mark]} label={t(`records.marks.${mark}`)} />
+            ))}
+          </Row>
         </Row>
       </Row>
       {!shift.isVoided && (
@@ -73,6 +75,7 @@ const TRACK_HEIGHT = 6;
 const useStyles = createStyles(({ colors }) => ({
   heading: { minHeight: 40, columnGap: spacing.xs, rowGap: spacing.sm, alignContent: "center" },
   labels: { maxWidth: "100%", gap: 2 },
+  marks: { maxWidth: "100%" },
   voidedTimes: { color: colors.textSecondary, textDecorationLine: "line-through" },
   track: {
     height: TRACK_HEIGHT,

@@ -1,6 +1,7 @@
 import type { ShiftResponse } from "../../../api/generated/types.gen";
-import { countMinutesBetween, parseWallClock } from "../../../utils";
+import { parseWallClock } from "../../../utils";
 
+const MS_PER_MINUTE = 60_000;
 const DEFAULT_START_MINUTE = 6 * 60;
 const DEFAULT_END_MINUTE = 24 * 60;
 
@@ -28,9 +29,16 @@ export function getTimelineSpan(shift: ShiftResponse, dayShifts: ShiftResponse[]
   };
 }
 
-/** The minutes since the day's previous counted shift, or 0 if `shift` follows no break. */
+function getEpochMinute(timestamp: string): number {
+  return Math.floor(Date.parse(timestamp) / MS_PER_MINUTE);
+}
+
+/**
+ * The minutes since the day's previous counted shift, or 0 if `shift` follows no break. Seconds
+ * are dropped first, so that the figure matches the two clock times shown around it.
+ */
 export function getBreakMinutes(shift: ShiftResponse, dayShifts: ShiftResponse[]): number {
   const countedShifts = dayShifts.filter(({ isVoided }) => !isVoided);
   const previousEnd = countedShifts[countedShifts.indexOf(shift) - 1]?.end;
-  return previousEnd ? countMinutesBetween(previousEnd, shift.start) : 0;
+  return previousEnd ? getEpochMinute(shift.start) - getEpochMinute(previousEnd) : 0;
 }
