@@ -9,6 +9,10 @@ from random import Random
 import pytest
 from sqlalchemy.exc import IntegrityError
 
+from daymark.accounts.models import User
+from daymark.accounts.sessions import create_session
+from daymark.workplaces.memberships import add_member
+from daymark.workplaces.models import Role, Workplace
 from tests.helpers.attendance import build_tap, create_shift, get_month_records, post_tap, send_tap
 from tests.helpers.clients import get_body
 
@@ -32,6 +36,22 @@ async def send_random_taps(client, fake_clock, random):
         outcome = get_body(await post_tap(client, tap))["outcome"]
         assert outcomes.setdefault(tap["idempotencyKey"], outcome) == outcome
     return outcomes
+
+
+async def insert_workers(runtime, clients, admin_client, worker_count):
+    """Return signed-in workers. Creating this many through the API would dominate the test."""
+    workers = [clients.create_anonymous() for _ in range(worker_count)]
+    async with runtime.open_context() as context:
+        workplace = await context.session.get(Workplace, admin_client.workplace_id)
+        for index, worker in enumerate(workers):
+            user = User(email=f"worker{index}@example.com", language="en", created_at=context.now)
+            context.session.add(user)
+            await context.session.flush()
+            await add_member(context, user, workplace, Role.WORKER)
+            token = await create_session(context, user, is_code_verified=False)
+            worker.use_session({"token": token, "user": None})
+            worker.membership = {"workplaceId": admin_client.workplace_id}
+    return workers
 
 
 @pytest.mark.parametrize("seed", range(12))
@@ -74,8 +94,8 @@ async def test_simultaneous_retries_get_same_result(worker_client):
 
 
 @pytest.mark.real_commits
-async def test_200_simultaneous_workers_are_all_recorded(clients, admin_client):
-    workers = [await clients.create_worker(admin_client) for _ in range(200)]
+async def test_200_simultaneous_workers_are_all_recorded(runtime, clients, admin_client):
+    workers = await insert_workers(runtime, clients, admin_client, worker_count=200)
 
     results = await asyncio.gather(*(send_tap(worker, "in") for worker in workers))
 

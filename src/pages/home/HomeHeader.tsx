@@ -8,6 +8,7 @@ import { useToday } from "../../services/taps/useClock";
 import { sizes, spacing } from "../../theme";
 import { formatDate } from "../../utils";
 import { NotificationBell } from "../notifications/NotificationBell";
+import { PickerChip } from "../picker/PickerChip";
 import { WorkplaceSwitcher } from "../workplaces/WorkplaceSwitcher";
 
 /** The `header` of the worker's and the admin's Home. */
@@ -33,6 +34,7 @@ export function HomeDateRow(): ReactNode {
       <Text variant="label" color="secondary">
         {formatDate(today, "weekdayLong")}
       </Text>
+      <PickerChip />
     </Row>
   );
 }

@@ -54,7 +54,7 @@ describe("the figures", () => {
     const lastEndedAt = createTime("17:04", 19);
     await renderHome(createStatus({ lastEndedAt, completedWeekMinutes: 945 }));
 
-    expect(screen.getByLabelText("Ended Tue, 5:04 PM")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Ended Tue, 17:04")).toBeOnTheScreen();
     expect(screen.getByText("15h45m")).toBeOnTheScreen();
     expect(screen.getByText("January estimate · 75h58m")).toBeOnTheScreen();
   });
@@ -135,7 +135,7 @@ describe("a tap", () => {
 
     await user.press(await findButton("Start work"));
 
-    expect(await screen.findByText("Since 12:37 PM · 0m")).toBeOnTheScreen();
+    expect(await screen.findByText("Since 12:37 · 0m")).toBeOnTheScreen();
   });
 });
 
@@ -147,7 +147,7 @@ describe("offline", () => {
     await user.press(getButton("Start work"));
     await restart();
     expect(await screen.findByText("Pending sync")).toBeOnTheScreen();
-    expect(screen.getByText(/Your 12:37 PM start is saved on this phone/)).toBeOnTheScreen();
+    expect(screen.getByText(/Your 12:37 start is saved on this phone/)).toBeOnTheScreen();
 
     await setOnline(true);
 
@@ -191,7 +191,7 @@ describe("notices", () => {
     await user.press(getButton("Start work"));
 
     expect(await screen.findByText("A shift was already open.")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Started, 9:02 AM")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Started, 09:02")).toBeOnTheScreen();
   });
 
   it("keep a refused tap until it is dismissed", async () => {

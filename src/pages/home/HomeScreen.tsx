@@ -3,9 +3,11 @@ import { CloudCross } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, QueryState, Screen } from "../../components";
+import { Banner, QueryState, Screen, TileRow } from "../../components";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useClockQuery } from "../../services/taps/useClock";
+import { MessagesTile } from "../chat/MessagesTile";
+import { ContractTile } from "../contracts/ContractTile";
 import { ClockCard, ClockCardSkeleton } from "./clock/ClockCard";
 import { ClockNotices } from "./clock/ClockNotices";
 import { EstimateRow } from "./EstimateRow";
@@ -36,6 +38,10 @@ export function HomeScreen(): ReactNode {
           </>
         )}
       </QueryState>
+      <TileRow>
+        <MessagesTile />
+        <ContractTile />
+      </TileRow>
       <EstimateRow />
     </Screen>
   );

@@ -107,7 +107,7 @@ it("marks the day of an unsynced tap", async () => {
   await renderRecords();
 
   expect(getButton("Wednesday, January 20, Pending sync")).toBeOnTheScreen();
-  expect(screen.getByText("Start at 9:02 AM")).toBeOnTheScreen();
+  expect(screen.getByText("Start at 09:02")).toBeOnTheScreen();
 });
 
 it("shows an admin a member's records without the admin's own unsynced taps", async () => {

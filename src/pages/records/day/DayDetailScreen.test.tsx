@@ -28,7 +28,7 @@ async function renderDay(january) {
 it("lists the day's shifts and the break between them", async () => {
   await renderDay({ shifts: [createShift(), AFTERNOON_SHIFT] });
 
-  expect(screen.getByText("9:10 AM – 12:30 PM")).toBeOnTheScreen();
+  expect(screen.getByText("09:10 – 12:30")).toBeOnTheScreen();
   expect(screen.getByText("Break · 30m")).toBeOnTheScreen();
   expect(screen.getByText("2h52m")).toBeOnTheScreen();
 });
@@ -45,7 +45,7 @@ it.each([
   [{ needsCorrection: true }, "Needs correction"],
   [{ correctedBy: "membership-9" }, "Corrected"],
   [{ end: null, minutes: null }, "Counts once it ends"],
-  [{ end: createTime("07:10", 14) }, "9:10 AM – Thu 7:10 AM"],
+  [{ end: createTime("07:10", 14) }, "09:10 – Thu 07:10"],
 ])("marks a shift with %j", async (overrides, expectedText) => {
   await renderDay({ shifts: [createShift(overrides)] });
 
@@ -54,8 +54,8 @@ it.each([
 
 it.each([
   [{}, "Ended work"],
-  [{ isRecordedOffline: true, serverTime: createTime("16:05", 13) }, "Ended work · synced 4:05 PM"],
-  [{ deviceTime: createTime("15:22", 13) }, "Ended work · phone showed 3:22 PM"],
+  [{ isRecordedOffline: true, serverTime: createTime("16:05", 13) }, "Ended work · synced 16:05"],
+  [{ deviceTime: createTime("15:22", 13) }, "Ended work · phone showed 15:22"],
   [{ source: "correction", serverTime: createTime("08:00", 14) }, "End corrected · Jan 14"],
 ])("describes an event with %j", async (overrides, expectedLabel) => {
   const events = [createEvent(createTime("15:52:30", 13), { type: "out", ...overrides })];
@@ -63,7 +63,7 @@ it.each([
   await renderDay({ shifts: [createShift({ events })] });
 
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
-  expect(screen.getByText("3:52:30 PM")).toBeOnTheScreen();
+  expect(screen.getByText("15:52:30")).toBeOnTheScreen();
 });
 
 it("says when a day has no shifts", async () => {
