@@ -64,7 +64,7 @@ test("a push starts the app in its own workplace", async ({ accounts, openApp, s
   const page = await openApp(cafeWorker, { initialNotification: push.data });
 
   await expectContractOpen(page);
-  await page.reload();
+  await getButton(page, "Back").click();
   await expect(getButton(page, /Harbor Bikes/)).toBeVisible();
 });
 

@@ -24,7 +24,7 @@ export async function sendContractTo(worker: TestMember, admin: TestMember): Pro
 }
 
 export async function expectContractOpen(page: Page): Promise<void> {
-  await expect(page.getByRole("heading", { name: "Files" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Contract v1" })).toBeVisible();
 }
 
 /** Opens the app and waits for its socket, so that it receives the next event. */

@@ -35,6 +35,7 @@ export function PhotoImage({ photo, variant, label, ...props }: PhotoImageProps)
         headers={authHeaders}
         cacheKey={getImageCacheKey(photo, variant)}
         accessibilityLabel={label}
+        allowDownscaling={variant === "thumbnail"}
         style={styles.image}
       />
     );
@@ -46,6 +47,7 @@ export function PhotoImage({ photo, variant, label, ...props }: PhotoImageProps)
       aria-label={label}
       source={{ uri: photoPicker.getPhotoUri(photo) }}
       resizeMode={props.contentFit}
+      resizeMethod={variant === "thumbnail" ? "resize" : "scale"}
       onLoad={() => props.onLoad?.(photo)}
       onError={() => props.onError?.()}
       style={styles.image}

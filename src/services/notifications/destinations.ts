@@ -7,25 +7,34 @@ type DestinationBuilder = (target: NotificationTarget) => Destination | "" | nul
 const openHome: DestinationBuilder = () => ({ name: "Tabs", params: { screen: "Home" } });
 const openFiles: DestinationBuilder = () => ({ name: "Tabs", params: { screen: "Files" } });
 
+const openThread: DestinationBuilder = ({ threadId, parentId }) =>
+  threadId &&
+  (parentId
+    ? { name: "Comments", params: { threadId, messageId: parentId } }
+    : { name: "Thread", params: { threadId } });
+
 const openDay: DestinationBuilder = ({ shiftDate, membershipId }) =>
   shiftDate && membershipId && { name: "DayDetail", params: { date: shiftDate, membershipId } };
+
+const openContract: DestinationBuilder = ({ contractId }) =>
+  contractId && { name: "Contract", params: { contractId } };
 
 const openMonth: DestinationBuilder = ({ month, membershipId }) =>
   month && membershipId && { name: "MemberRecords", params: { month, membershipId } };
 
 /** The screen that each type of notification opens. */
 const BUILDER_BY_TYPE: Record<NotificationType, DestinationBuilder> = {
-  chat_message: () => ({ name: "Tabs", params: { screen: "Messages" } }),
+  chat_message: openThread,
   correction_requested: openDay,
   correction_filed: openDay,
   correction_approved: openDay,
   correction_rejected: openDay,
   tap_conflict: openDay,
   member_tap_conflict: openDay,
-  contract_sent: openFiles,
-  contract_proposal: openHome,
-  contract_signed: openHome,
-  contract_withdrawn: openFiles,
+  contract_sent: openContract,
+  contract_proposal: openContract,
+  contract_signed: openContract,
+  contract_withdrawn: openContract,
   document_expiring: openFiles,
   document_expires_today: openFiles,
   document_expired: openFiles,

@@ -65,6 +65,17 @@ it("opens the screen of a tapped push", async () => {
   await expectRoute(DAY_DETAIL);
 });
 
+it("keeps the open screen of another record under the one that a push opens", async () => {
+  const destination = { name: "DayDetail", params: { date: "2027-03-01" } } as const;
+  const { adapters } = await renderApp({ destination });
+  act(() => adapters.notifications.emitResponse(notification.target));
+  await expectRoute(DAY_DETAIL);
+
+  act(() => navigationRef.goBack());
+
+  await expectRoute(destination);
+});
+
 it("opens the push that started the app in its own workplace", async () => {
   const workplace = createWorkplace({ id: "workplace-2" });
   const memberships = [createMembership(), createMembership({ id: "membership-2", workplace })];
