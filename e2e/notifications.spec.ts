@@ -1,14 +1,15 @@
 import { getNotificationPreferences } from "../src/api/generated/sdk.gen";
 import { expect, tapNotification, test } from "./support";
+import { createSentContract } from "./support/contracts";
 import { getButton, openSettingsRow } from "./support/forms";
-import { expectContractOpen, openAppConnected, sendContractTo } from "./support/notifications";
+import { expectContractOpen, openAppConnected } from "./support/notifications";
 
 test("a banner arrives live and opens its screen", async ({ accounts, openApp }) => {
   const admin = await accounts.createAdmin();
   const worker = await accounts.createWorker(admin);
   const page = await openAppConnected(openApp, worker);
 
-  await sendContractTo(worker, admin);
+  await createSentContract(admin, worker);
   await getButton(page, /^Contract to sign/).click();
 
   await expectContractOpen(page);
@@ -17,7 +18,7 @@ test("a banner arrives live and opens its screen", async ({ accounts, openApp })
 test("the badges follow the inbox when the permission is denied", async ({ accounts, openApp }) => {
   const admin = await accounts.createAdmin();
   const worker = await accounts.createWorker(admin);
-  await sendContractTo(worker, admin);
+  await createSentContract(admin, worker);
   const page = await openApp(worker, { notificationPermission: "denied" });
   const getBadgeCount = () => page.evaluate(() => window.fakeNotifications.badgeCount);
 
@@ -31,7 +32,7 @@ test("the badges follow the inbox when the permission is denied", async ({ accou
 test("reading on one phone clears the bell on another", async ({ accounts, openApp }) => {
   const admin = await accounts.createAdmin();
   const worker = await accounts.createWorker(admin);
-  await sendContractTo(worker, admin);
+  await createSentContract(admin, worker);
   const otherPage = await openAppConnected(openApp, worker);
   await expect(getButton(otherPage, "Notifications, 1 new")).toBeVisible();
   const page = await openApp(worker);
@@ -45,7 +46,7 @@ test("reading on one phone clears the bell on another", async ({ accounts, openA
 test("a tapped push opens its screen", async ({ accounts, openApp, server }) => {
   const admin = await accounts.createAdmin();
   const worker = await accounts.createWorker(admin);
-  await sendContractTo(worker, admin);
+  await createSentContract(admin, worker);
   const page = await openApp(worker);
   await getButton(page, "Notifications, 1 new").waitFor();
 
@@ -58,7 +59,7 @@ test("a tapped push opens its screen", async ({ accounts, openApp, server }) => 
 test("a push starts the app in its own workplace", async ({ accounts, openApp, server }) => {
   const cafeWorker = await accounts.createWorker(await accounts.createAdmin());
   const shopAdmin = await accounts.createAdmin({ workplace: { name: "Harbor Bikes" } });
-  await sendContractTo(await accounts.createWorker(shopAdmin, { user: cafeWorker }), shopAdmin);
+  await createSentContract(shopAdmin, await accounts.createWorker(shopAdmin, { user: cafeWorker }));
   const [push] = await server.listPushes(cafeWorker.id);
 
   const page = await openApp(cafeWorker, { initialNotification: push.data });
@@ -82,7 +83,7 @@ test("a category that is off sends no push but fills the inbox", async ({
     .poll(async () => (await getNotificationPreferences({ client: worker.client })).data.contracts)
     .toBe(false);
 
-  await sendContractTo(worker, admin);
+  await createSentContract(admin, worker);
 
   await expect.poll(() => page.evaluate(() => window.fakeNotifications.badgeCount)).toBe(1);
   expect(await server.listPushes(worker.id)).toEqual([]);

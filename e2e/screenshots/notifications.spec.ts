@@ -1,6 +1,7 @@
 import { capture, setOffline, test } from "../support";
+import { createSentContract } from "../support/contracts";
 import { getButton, openSettingsRow } from "../support/forms";
-import { openAppConnected, sendContractTo } from "../support/notifications";
+import { openAppConnected } from "../support/notifications";
 
 const INBOX_URL = "**/notifications";
 const PREFERENCES_URL = "**/notifications/preferences";
@@ -19,8 +20,8 @@ test("inbox across workplaces, offline", async ({ accounts, openApp }) => {
   const cafeAdmin = await accounts.createAdmin();
   const shopAdmin = await accounts.createAdmin({ workplace: { name: "Harbor Bikes" } });
   const worker = await accounts.createWorker(cafeAdmin);
-  await sendContractTo(worker, cafeAdmin);
-  await sendContractTo(await accounts.createWorker(shopAdmin, { user: worker }), shopAdmin);
+  await createSentContract(cafeAdmin, worker);
+  await createSentContract(shopAdmin, await accounts.createWorker(shopAdmin, { user: worker }));
   const page = await openApp(worker, { notificationPermission: "undetermined" });
   await getButton(page, "Notifications, 2 new").click();
   await getButton(page, "Not now").waitFor();
@@ -56,7 +57,7 @@ test("banner", async ({ accounts, openApp }) => {
   const admin = await accounts.createAdmin();
   const worker = await accounts.createWorker(admin);
   const page = await openAppConnected(openApp, worker);
-  await sendContractTo(worker, admin);
+  await createSentContract(admin, worker);
   await getButton(page, "Notifications, 1 new").waitFor();
   await capture(page, "notifications/banner");
 });

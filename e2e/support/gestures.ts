@@ -6,25 +6,28 @@ export interface Point {
 }
 
 const STEP_COUNT = 20;
-/** Events carry their own timestamps, so that a busy machine does not change their velocity. */
-const STEP_SECONDS = 0.016;
+const STEP_MS = 16;
+/** `pauseAt` rejects a time that has passed by the time it runs. */
+const PAUSE_DELAY_MS = 5000;
 
 /** Moves one finger along each of `paths` at the same time, then lifts them. */
 export async function dragFingers(page: Page, paths: [from: Point, to: Point][]): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  const startSeconds = Date.now() / 1000;
+  // The page's clock stamps the events. Stepping it keeps their velocity on a busy machine.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_DELAY_MS);
   for (let step = 0; step <= STEP_COUNT; step += 1) {
     const progress = step / STEP_COUNT;
     await session.send("Input.dispatchTouchEvent", {
       type: step === 0 ? "touchStart" : "touchMove",
-      timestamp: startSeconds + step * STEP_SECONDS,
       touchPoints: paths.map(([from, to], id) => ({
         id,
         x: from.x + (to.x - from.x) * progress,
         y: from.y + (to.y - from.y) * progress,
       })),
     });
+    await page.clock.runFor(STEP_MS);
   }
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   await session.detach();
+  await page.clock.resume();
 }

@@ -64,5 +64,9 @@ async def delete_files(context: Context, keys: Collection[UUID]) -> None:
 
 
 async def delete_expired_files(context: Context) -> None:
-    """Delete stale uploads, earlier failed deletions, and files whose owner row is deleted."""
-    await delete_matching_files(context, or_(MediaFile.expires_at <= context.now, IS_SCOPE_DELETED))
+    """Delete stale uploads, earlier failed deletions, and files whose owner row is deleted.
+
+    Commits the transaction, and raises if storage fails.
+    """
+    keys = await revoke_files(context, or_(MediaFile.expires_at <= context.now, IS_SCOPE_DELETED))
+    await purge_files(context, keys)

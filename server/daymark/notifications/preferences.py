@@ -2,7 +2,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import ARRAY, Uuid, any_, delete, exists, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from daymark.accounts.models import User
@@ -25,8 +25,10 @@ async def load_delivery_settings(
     is_disabled = exists().where(
         DisabledCategory.user_id == User.id, DisabledCategory.category == category
     )
+    # One array parameter costs far less than an IN list with a parameter per user.
+    is_recipient = User.id == any_(literal(list(user_ids), ARRAY(Uuid)))
     rows = await context.session.execute(
-        select(User.id, User.language, ~is_disabled).where(User.id.in_(user_ids))
+        select(User.id, User.language, ~is_disabled).where(is_recipient)
     )
     return {
         user_id: DeliverySettings(language, is_enabled) for user_id, language, is_enabled in rows

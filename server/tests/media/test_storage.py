@@ -123,6 +123,16 @@ async def test_cleanup_retries_a_failed_deletion(
     assert list_stored_files(media_directory) == []
 
 
+async def test_cleanup_reports_a_storage_failure(runtime, monkeypatch, fake_clock, worker_client):
+    await upload_image(worker_client)
+    fake_clock.advance(days=7)
+    storage = runtime.adapters.media_storage
+    monkeypatch.setattr(storage, "delete", AsyncMock(side_effect=STORAGE_ERROR))
+
+    with pytest.raises(ServiceUnavailableError):
+        await run_cleanup(runtime)
+
+
 async def test_cleanup_deletes_the_files_of_a_purged_membership(
     runtime, media_directory, attach_photo, member_scope, pair_scope
 ):
