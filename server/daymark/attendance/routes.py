@@ -15,17 +15,20 @@ from daymark.attendance.schemas import (
 from daymark.core.context import RequestContext
 from daymark.core.dates import parse_month
 from daymark.core.schemas import Month
-from daymark.workplaces.dependencies import Admin, CurrentMember, QueriedMember
+from daymark.workplaces.dependencies import Admin, CurrentMember, QueriedMember, WorkplaceIdQuery
 
 router = APIRouter(tags=["attendance"])
 
 
 @router.post("/attendance/tap")
 async def record_tap(
-    body: TapRequest, context: RequestContext, user: CurrentUser, member: CurrentMember
+    body: TapRequest,
+    context: RequestContext,
+    user: CurrentUser,
+    workplace_id: WorkplaceIdQuery = None,
 ) -> TapResponse:
     """Start or end the caller's shift. A repeated `idempotencyKey` gets its first outcome."""
-    return await taps.record_tap(context, user, member, body)
+    return await taps.record_tap(context, user, workplace_id, body)
 
 
 @router.get("/attendance/status")

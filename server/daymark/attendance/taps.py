@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import and_, bindparam, exists, select, true
 
@@ -19,8 +19,7 @@ from daymark.attendance.responses import build_shift_response
 from daymark.attendance.schemas import TapRequest, TapResponse
 from daymark.attendance.tap_rules import MemberState, Tap, find_conflict_reason, is_double_tap
 from daymark.core.context import Context
-from daymark.workplaces.access import require_active
-from daymark.workplaces.locks import lock_membership
+from daymark.workplaces.access import get_own_membership, require_active
 from daymark.workplaces.models import ClosedMonth, Membership, Workplace
 
 # One round trip reads everything that a tap depends on. The statement is built once, because
@@ -58,11 +57,11 @@ TAP_STATE_QUERY = (
 
 
 async def record_tap(
-    context: Context, user: User, member: Membership, request: TapRequest
+    context: Context, user: User, workplace_id: UUID | None, request: TapRequest
 ) -> TapResponse:
     tap = Tap(request, server_time=context.now)
+    member = await get_own_membership(context, user, workplace_id, for_update=True)
     workplace = member.workplace
-    await lock_membership(context, member)
     result = await context.session.execute(
         TAP_STATE_QUERY,
         {

@@ -44,7 +44,12 @@ async def insert_workers(runtime, clients, admin_client, worker_count):
     async with runtime.open_context() as context:
         workplace = await context.session.get(Workplace, admin_client.workplace_id)
         for index, worker in enumerate(workers):
-            user = User(email=f"worker{index}@example.com", language="en", created_at=context.now)
+            user = User(
+                email=f"worker{index}@example.com",
+                display_name=f"Worker {index}",
+                language="en",
+                created_at=context.now,
+            )
             context.session.add(user)
             await context.session.flush()
             await add_member(context, user, workplace, Role.WORKER)
