@@ -14,6 +14,8 @@ interface FormDateTimeFieldProps<Values>
   name: keyof Values & string;
   /** The picker's selection while the field is empty. */
   defaultValue?: string;
+  /** Replaces setting the field, for a choice that changes other fields too. */
+  onChange?: (value: string) => void;
 }
 
 /** A date ("2027-01-13") or a time ("09:10") that is chosen in the system's picker. */
@@ -24,6 +26,7 @@ export function FormDateTimeField<Values>({
   minimumDate,
   maximumDate,
   defaultValue = "",
+  onChange = (value) => void form.setFieldValue(name, value),
   ...props
 }: FormDateTimeFieldProps<Values>): ReactNode {
   const { DateTimePicker } = useDevice();
@@ -47,7 +50,7 @@ export function FormDateTimeField<Values>({
         maximumDate={maximumDate}
         onConfirm={(nextValue) => {
           setIsPickerVisible(false);
-          void form.setFieldValue(name, nextValue);
+          onChange(nextValue);
         }}
         onDismiss={() => setIsPickerVisible(false)}
       />
