@@ -51,6 +51,8 @@ export class DevServer {
 
   private constructor(port: number, { hasDemoData, startTime }: DevServerOptions) {
     const args = ["-u", "-m", "dev.main", "--host", HOST, "--port", `${port}`, "--now", startTime];
+    // Tests move the clock and call runDailyJob(); a scheduled run would race with them.
+    args.push("--no-scheduler");
     this.url = `http://${HOST}:${port}`;
     this.http = axios.create({ baseURL: this.url, proxy: false });
     this.process = spawnPython(hasDemoData ? args : [...args, "--no-demo"], { env: this.env });

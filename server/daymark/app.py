@@ -1,5 +1,5 @@
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, nullcontext
 from importlib.metadata import version
 
 import socketio
@@ -26,6 +26,7 @@ from daymark.media import routes as media_routes
 from daymark.notifications import routes as notification_routes
 from daymark.payroll import routes as payroll_routes
 from daymark.privacy import routes as privacy_routes
+from daymark.scheduler import run_scheduler
 from daymark.support import routes as support_routes
 from daymark.workplaces import routes as workplace_routes
 from daymark.workplaces.rooms import list_workplace_rooms
@@ -50,12 +51,13 @@ ROUTERS = [
 ]
 
 
-def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+def create_app(settings: Settings, adapters: Adapters, *, has_scheduler: bool = True) -> FastAPI:
     runtime = Runtime(settings, adapters)
 
     @asynccontextmanager
     async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        yield
+        with run_scheduler(runtime) if has_scheduler else nullcontext():
+            yield
         await runtime.close()
 
     app = FastAPI(

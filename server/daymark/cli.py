@@ -11,7 +11,7 @@ from daymark.core.context import Runtime
 from daymark.core.errors import ApiError, InvalidInputError
 from daymark.core.migration import migrate_database
 from daymark.core.settings import DatabaseSettings, Settings, load_settings
-from daymark.jobs import run_daily_job
+from daymark.jobs import DailyJobError, run_daily_job
 from daymark.production import create_adapters
 from daymark.support import service as support
 from daymark.support.emails import format_inquiry
@@ -38,7 +38,7 @@ def run_with_runtime(operation: Callable[[Runtime], Awaitable[None]]) -> None:
         asyncio.run(run_operation())
     except ValidationError as error:
         raise SystemExit(str(InvalidInputError(error.errors()))) from None
-    except ApiError as error:
+    except (ApiError, DailyJobError) as error:
         raise SystemExit(str(error)) from None
 
 

@@ -26,16 +26,18 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=8000)
     parser.add_argument("--no-demo", action="store_true", help="load no demo data")
+    parser.add_argument("--no-scheduler", action="store_true", help="run no job automatically")
     parser.add_argument("--reset", action="store_true", help="delete the stored data first")
     parser.add_argument("--now", type=datetime.fromisoformat, help="start the clock at this time")
     return parser.parse_args()
 
 
-def create_dev_app(settings: Settings, clock: FakeRunningClock) -> FastAPI:
+def create_dev_app(settings: Settings, clock: FakeRunningClock, *, has_scheduler: bool) -> FastAPI:
     email_sender = FakeEmailSender()
     push_sender = FakePushSender()
     media_storage = ObjectMediaStorage(settings.media_storage_url)
-    app = create_app(settings, Adapters(clock, email_sender, push_sender, media_storage))
+    adapters = Adapters(clock, email_sender, push_sender, media_storage)
+    app = create_app(settings, adapters, has_scheduler=has_scheduler)
     app.include_router(create_dev_router(app.state.runtime, clock, email_sender, push_sender))
     # The browser preview is served from another port.
     app.add_middleware(
@@ -62,7 +64,7 @@ def run_dev_server() -> None:
         print("Test logins:")
         for login in DEMO_LOGINS:
             print(f"  {login.email:<18} {login.password}  {login.description}", flush=True)
-    app = create_dev_app(settings, clock)
+    app = create_dev_app(settings, clock, has_scheduler=not arguments.no_scheduler)
     uvicorn.run(app, host=arguments.host, port=arguments.port, log_level="warning")
 
 
