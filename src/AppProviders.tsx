@@ -9,6 +9,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ErrorBoundary, ToastHost } from "./components";
 import { type DeviceAdapters, DeviceProvider } from "./device";
+import { ReminderCanceller } from "./pages/corrections/reminder/ReminderScheduler";
 import { SessionProvider, useSessionState } from "./services/session/SessionProvider";
 import { SignedInProviders } from "./services/SignedInProviders";
 import { UserStoreProvider } from "./services/storage/UserStoreProvider";
@@ -51,7 +52,14 @@ export function AppProviders({
 /** Remounts its children for each session, so that no state passes from one user to the next. */
 function SessionScope({ children }: PropsWithChildren): ReactNode {
   const { session } = useSessionState();
-  if (!session) return children;
+  if (!session) {
+    return (
+      <>
+        <ReminderCanceller />
+        {children}
+      </>
+    );
+  }
   return <SignedInProviders key={session.token}>{children}</SignedInProviders>;
 }
 

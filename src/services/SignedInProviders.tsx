@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 
 import { SocketProvider } from "../api/SocketProvider";
 import { AccountLoadingScreen } from "../pages/auth/AccountLoadingScreen";
+import { ReminderScheduler } from "../pages/corrections/reminder/ReminderScheduler";
 import { ChatProvider } from "./chat/ChatProvider";
 import { NotificationsProvider } from "./notifications/NotificationsProvider";
 import { AccountProvider } from "./session/AccountProvider";
@@ -18,6 +19,7 @@ export function SignedInProviders({ children }: PropsWithChildren): ReactNode {
       <SocketProvider apiUrl={apiUrl} token={token}>
         <AccountProvider renderFallback={(query) => <AccountLoadingScreen query={query} />}>
           <TapQueueProvider>
+            <ReminderScheduler />
             <ChatProvider>
               <NotificationsProvider>{children}</NotificationsProvider>
             </ChatProvider>

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { Header, MenuRow, RowGroup, Screen, SectionTitle, Text } from "../../components";
 import { useAccount } from "../../services/session/AccountProvider";
 import { useAppearance } from "../../theme";
+import { ReminderSettingsRow } from "../corrections/reminder/ReminderSettingsRow";
 import { NotificationSettingsRow } from "../notifications/NotificationSettingsRow";
 import { WorkplaceMenu } from "../team/WorkplaceMenu";
 import { ProfileSummary } from "./ProfileSummary";
@@ -64,6 +65,7 @@ function SettingsMenu(): ReactNode {
       <SectionTitle title={t("settings.sections.preferences")} />
       <RowGroup>
         <NotificationSettingsRow />
+        {membership?.active && <ReminderSettingsRow />}
         <MenuRow
           icon={Moon}
           label={t("settings.appearance.title")}
