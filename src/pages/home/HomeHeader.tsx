@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { Avatar, Header, Row, Text } from "../../components";
 import { useCurrentUser } from "../../services/session/AccountProvider";
 import { useToday } from "../../services/taps/useClock";
-import { sizes, spacing } from "../../theme";
+import { sizes, spacing, useCompactLayout } from "../../theme";
 import { formatDate } from "../../utils";
 import { NotificationBell } from "../notifications/NotificationBell";
 import { PickerChip } from "../picker/PickerChip";
@@ -29,10 +29,11 @@ export function HomeHeader(): ReactNode {
 /** The first row of both Homes. */
 export function HomeDateRow(): ReactNode {
   const today = useToday();
+  const isCompact = useCompactLayout();
   return (
     <Row wrap gap="xs" justify="space-between" style={styles.dateRow}>
       <Text variant="label" color="secondary">
-        {formatDate(today, "weekdayLong")}
+        {formatDate(today, isCompact ? "weekdayShort" : "weekdayLong")}
       </Text>
       <PickerChip />
     </Row>

@@ -9,7 +9,7 @@ import { Card, ErrorState, Header, ListRow, MonthSelector, Pill, Screen } from "
 import { useMembership } from "../../services/session/AccountProvider";
 import { useToday } from "../../services/taps/useClock";
 import { spacing } from "../../theme";
-import { formatDate, formatMonth, getMonth } from "../../utils";
+import { formatDate, getMonth } from "../../utils";
 import { RejectedTapBanners } from "../home/clock/RejectedTapBanners";
 import { CalendarGrid } from "./CalendarGrid";
 import { listDayNotices } from "./dayNotices";
@@ -53,7 +53,10 @@ export function MonthRecords({ membershipId, initialMonth }: MonthRecordsProps):
   return (
     <Screen
       header={
-        <Header title={title} status={records ? getStatusLine(records) : formatMonth(month)} />
+        <Header
+          title={title}
+          status={records ? getStatusLine(records) : !isError && t("common.loading")}
+        />
       }
       onRefresh={refetch}
     >
