@@ -85,8 +85,11 @@ describe("roster", () => {
 
 describe("needs attention", () => {
   const flaggedShift = createRosterShift({ date: "2027-01-19", needsCorrection: true });
-  const dayDetail = {
-    payload: { name: "DayDetail", params: { membershipId: "membership-2", date: "2027-01-19" } },
+  const correctionForm = {
+    payload: {
+      name: "CorrectionForm",
+      params: { membershipId: "membership-2", date: "2027-01-19" },
+    },
   };
 
   it("marks a flagged open shift once, in the roster", async () => {
@@ -98,7 +101,7 @@ describe("needs attention", () => {
 
     await user.press(await screen.findByRole("button", { name: /Jun Lee.*Needs correction/ }));
 
-    expect(navigationActions).toMatchObject([dayDetail]);
+    expect(navigationActions).toMatchObject([correctionForm]);
     expect(screen.queryByText(/Needs attention/)).toBeNull();
   });
 
@@ -109,14 +112,14 @@ describe("needs attention", () => {
     expect(await screen.findByText("Shift over 16 hours · Tue, Jan 19")).toBeOnTheScreen();
   });
 
-  it("opens the day of a tap conflict", async () => {
+  it("opens a prefilled correction for a tap conflict", async () => {
     const conflict = { ...flaggedShift, type: "out", effectiveTime: "2027-01-19T17:00:00-05:00" };
     mockRoster({ conflicts: [{ ...conflict, displayName: "Jun Lee" }] });
     const { user, navigationActions } = await renderHome();
 
     await user.press(await screen.findByText("End not recorded · Jan 19, 17:00"));
 
-    expect(navigationActions).toMatchObject([dayDetail]);
+    expect(navigationActions).toMatchObject([correctionForm]);
   });
 
   it("opens the rate form for a member without a rate", async () => {

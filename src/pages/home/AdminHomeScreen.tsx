@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { Screen, TileRow } from "../../components";
 import { AdminContractsTile } from "../contracts/AdminContractsTile";
+import { CorrectionsTile } from "../corrections/CorrectionsTile";
 import { InviteCard } from "../team/InviteCard";
 import { useColleagues } from "../team/queries";
 import { AttentionSection } from "./admin/AttentionSection";
@@ -29,6 +30,7 @@ export function AdminHomeScreen(): ReactNode {
       {isAlone && <InviteCard />}
       <SetupChecklist />
       <TileRow>
+        <CorrectionsTile />
         <AdminContractsTile />
       </TileRow>
       <WorkingSection />

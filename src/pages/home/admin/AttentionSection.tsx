@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow, SectionTitle } from "../../../components";
 import { formatDate, formatDateTime } from "../../../utils";
+import { useFlaggedShiftActions } from "../../corrections/useFlaggedShiftActions";
 import { useColleagues, useRosterQuery } from "../../team/queries";
 import { CollapsibleRows } from "./CollapsibleRows";
 
@@ -14,6 +15,7 @@ const COLLAPSED_ROW_COUNT = 3;
 export function AttentionSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { openCorrection } = useFlaggedShiftActions();
   const { members = [], flaggedShifts = [], conflicts = [] } = useRosterQuery().data ?? {};
   const membersWithoutRate = useColleagues()?.filter((member) => member.hourlyRate === null) ?? [];
   // The roster marks the open shifts of current members itself.
@@ -26,14 +28,14 @@ export function AttentionSection(): ReactNode {
     <>
       <SectionTitle title={t("team.home.attention", { count })} />
       <CollapsibleRows limit={COLLAPSED_ROW_COUNT}>
-        {otherShifts.map(({ id, membershipId, displayName, date }) => (
+        {otherShifts.map((shift) => (
           <ListRow
-            key={id}
+            key={shift.id}
             icon={Timer1}
             tone="danger"
-            title={displayName}
-            subtitle={t("team.home.flaggedShift", { date: formatDate(date, "weekdayShort") })}
-            onPress={() => navigation.navigate("DayDetail", { membershipId, date })}
+            title={shift.displayName}
+            subtitle={t("team.home.flaggedShift", { date: formatDate(shift.date, "weekdayShort") })}
+            onPress={() => openCorrection(shift)}
           />
         ))}
         {conflicts.map(({ id, membershipId, displayName, date, type, effectiveTime }) => (
@@ -45,7 +47,9 @@ export function AttentionSection(): ReactNode {
             subtitle={t(`team.home.conflict.${type}`, {
               time: formatDateTime(effectiveTime, "short"),
             })}
-            onPress={() => navigation.navigate("DayDetail", { membershipId, date })}
+            onPress={() =>
+              navigation.navigate("CorrectionForm", { membershipId, date, conflictId: id })
+            }
           />
         ))}
         {membersWithoutRate.map(({ id, displayName }) => (

@@ -6,6 +6,7 @@ import type { RosterMemberResponse, ShiftResponse } from "../../../api/generated
 import { Avatar, ListRow } from "../../../components";
 import { useLiveValue } from "../../../services/taps/useLiveValue";
 import { formatDuration, formatSpokenDuration } from "../../../utils";
+import { useFlaggedShiftActions } from "../../corrections/useFlaggedShiftActions";
 import { describePresence } from "../../team/presence";
 import { PresencePill } from "../../team/PresencePill";
 
@@ -23,6 +24,7 @@ interface WorkingRowProps {
 export function WorkingRow({ member, today, clockOffsetMs }: WorkingRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { openCorrection } = useFlaggedShiftActions();
   const { membershipId, displayName: name, openShift } = member;
   const minutes = useLiveValue(() => {
     const elapsedMs = Date.now() + clockOffsetMs - Date.parse(openShift.start);
@@ -42,9 +44,7 @@ export function WorkingRow({ member, today, clockOffsetMs }: WorkingRowProps): R
       status={isFlagged && <PresencePill openShift={openShift} />}
       chevron={false}
       onPress={() =>
-        isFlagged
-          ? navigation.navigate("DayDetail", { membershipId, date: openShift.date })
-          : navigation.navigate("Member", { membershipId })
+        isFlagged ? openCorrection(openShift) : navigation.navigate("Member", { membershipId })
       }
     />
   );
