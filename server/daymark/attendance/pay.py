@@ -2,16 +2,27 @@
 
 from collections import Counter
 from collections.abc import Iterable, Mapping, Sequence
-from datetime import date
+from datetime import date, datetime
+from typing import Protocol
 
-from daymark.attendance.models import Shift
 from daymark.workplaces.models import HourlyRate, Workplace
 from daymark.workplaces.rates import get_rate_on
 
 MINUTES_PER_HOUR = 60
 
 
-def sum_minutes_by_day(shifts: Iterable[Shift], workplace: Workplace) -> Counter[date]:
+class ShiftTimes(Protocol):
+    """A `Shift`, or a plain row where ORM objects would be too slow."""
+
+    @property
+    def started_at(self) -> datetime: ...
+    @property
+    def minutes(self) -> int | None: ...
+    @property
+    def voided_at(self) -> datetime | None: ...
+
+
+def sum_minutes_by_day(shifts: Iterable[ShiftTimes], workplace: Workplace) -> Counter[date]:
     """Return the minutes of the ended, unvoided `shifts` by the day on which each started."""
     minutes_by_day: Counter[date] = Counter()
     for shift in shifts:
