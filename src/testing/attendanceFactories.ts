@@ -149,6 +149,7 @@ export function mockAttendance(
   january: Partial<MonthRecordsResponse> = {},
 ): RecordedRequest[] {
   mockApi("GET /attendance/status", status);
+  mockApi("GET /corrections/by-month", { items: [], nextCursor: null });
   return mockApi("GET /shifts", ({ query: { month } }) =>
     createMonthRecords(month === "2027-01" ? january : { month }),
   );

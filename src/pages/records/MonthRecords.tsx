@@ -9,7 +9,13 @@ import { Card, ErrorState, Header, ListRow, MonthSelector, Pill, Screen } from "
 import { useMembership } from "../../services/session/AccountProvider";
 import { useToday } from "../../services/taps/useClock";
 import { spacing } from "../../theme";
+<<<<<<< ours
 import { formatDate, getMonth } from "../../utils";
+=======
+import { formatDate, formatMonth, getMonth } from "../../utils";
+import { listCorrectionNotices } from "../corrections/dayCorrections";
+import { useMonthCorrectionsQuery } from "../corrections/queries";
+>>>>>>> theirs
 import { RejectedTapBanners } from "../home/clock/RejectedTapBanners";
 import { CalendarGrid } from "./CalendarGrid";
 import { listDayNotices } from "./dayNotices";
@@ -39,14 +45,18 @@ export function MonthRecords({ membershipId, initialMonth }: MonthRecordsProps):
   const { data: records, error, isError, refetch } = useMonthRecordsQuery(membershipId, month);
   usePrefetchAdjacentMonths(membershipId, month, currentMonth);
   const pendingTaps = usePendingTaps(membershipId, month);
-  const notices = records ? listDayNotices(records, pendingTaps) : [];
+  const correctionsQuery = useMonthCorrectionsQuery(membershipId, month);
+  const correctionNotices = listCorrectionNotices(correctionsQuery.data ?? []);
+  const notices = records ? [...correctionNotices, ...listDayNotices(records, pendingTaps)] : [];
 
   function openDay(date: string): void {
     navigation.navigate("DayDetail", { date, membershipId });
   }
 
   function getStatusLine({ dailyTotals: { length: count } }: MonthRecordsResponse): string {
-    return count === 0 ? t("records.noDaysWorked") : t("records.daysWorked", { count });
+    const days = count === 0 ? t("records.noDaysWorked") : t("records.daysWorked", { count });
+    if (correctionNotices.length === 0) return days;
+    return t("corrections.monthStatus", { days, count: correctionNotices.length });
   }
 
   const title = isOwn || !records ? t("records.title") : records.displayName;
@@ -58,7 +68,7 @@ export function MonthRecords({ membershipId, initialMonth }: MonthRecordsProps):
           status={records ? getStatusLine(records) : !isError && t("common.loading")}
         />
       }
-      onRefresh={refetch}
+      onRefresh={() => Promise.all([refetch(), correctionsQuery.refetch()])}
     >
       {records && <FormerMemberBanner records={records} />}
       {records ? <MonthSummary records={records} /> : !isError && <MonthSummarySkeleton />}

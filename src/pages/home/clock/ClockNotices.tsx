@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { CloudChange, CloudCross, Warning2 } from "iconsax-react-nativejs";
+import { Clock as ClockIcon, CloudChange, CloudCross, Warning2 } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,6 +11,7 @@ import { getNotRecordedText } from "../../../services/taps/notRecordedText";
 import type { Clock } from "../../../services/taps/useClock";
 import { useLiveValue } from "../../../services/taps/useLiveValue";
 import { formatDate, formatDuration, formatTime } from "../../../utils";
+import { useFlaggedShiftActions } from "../../corrections/useFlaggedShiftActions";
 import { getConflictReasonText } from "../../records/conflictText";
 import { RejectedTapBanners } from "./RejectedTapBanners";
 import { useIsSyncDelayed } from "./useIsSyncDelayed";
@@ -41,8 +42,21 @@ export function ClockNotices({ clock }: { clock: Clock }): ReactNode {
 
 function FlaggedShiftBanner({ shift }: { shift: ShiftResponse }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { hasPendingCorrection, openCorrection } = useFlaggedShiftActions();
+  const onPress = (): void => openCorrection(shift);
   const date = formatDate(shift.date, "weekdayShort");
+  if (hasPendingCorrection(shift)) {
+    return (
+      <Banner
+        tone="info"
+        icon={ClockIcon}
+        title={t("corrections.sentBanner.title")}
+        message={t("corrections.sentBanner.message", { date })}
+        action={{ label: t("corrections.form.seeDay"), onPress }}
+      />
+    );
+  }
+
   const message =
     shift.minutes === null
       ? t("home.flaggedShift.openMessage", { date })
@@ -56,10 +70,7 @@ function FlaggedShiftBanner({ shift }: { shift: ShiftResponse }): ReactNode {
       icon={Warning2}
       title={t(shift.end ? "home.flaggedShift.endedTitle" : "home.flaggedShift.openTitle")}
       message={message}
-      action={{
-        label: t("home.review"),
-        onPress: () => navigation.navigate("DayDetail", { date: shift.date }),
-      }}
+      action={{ label: t("home.review"), onPress }}
     />
   );
 }
@@ -67,6 +78,7 @@ function FlaggedShiftBanner({ shift }: { shift: ShiftResponse }): ReactNode {
 function ConflictBanner({ conflict }: { conflict: TapConflictResponse }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { id: conflictId, membershipId, date } = conflict;
   return (
     <Banner
       tone="danger"
@@ -75,7 +87,7 @@ function ConflictBanner({ conflict }: { conflict: TapConflictResponse }): ReactN
       message={getConflictReasonText(conflict)}
       action={{
         label: t("home.review"),
-        onPress: () => navigation.navigate("DayDetail", { date: conflict.date }),
+        onPress: () => navigation.navigate("CorrectionForm", { membershipId, date, conflictId }),
       }}
     />
   );

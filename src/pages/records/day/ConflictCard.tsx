@@ -8,9 +8,15 @@ import { dismissTapConflictMutation } from "../../../api/generated/@tanstack/rea
 import type { TapConflictResponse } from "../../../api/generated/types.gen";
 import { Button, ButtonRow, Card, ConfirmSheet, Pill, RowContent, Text } from "../../../components";
 import { formatDateTime, formatTime } from "../../../utils";
+import { FixConflictButton } from "../../corrections/DaySections";
 import { getConflictReasonText } from "../conflictText";
 
-export function ConflictCard({ conflict }: { conflict: TapConflictResponse }): ReactNode {
+interface ConflictCardProps {
+  conflict: TapConflictResponse;
+  canFile: boolean;
+}
+
+export function ConflictCard({ conflict, canFile }: ConflictCardProps): ReactNode {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const dismissal = useMutation({
@@ -40,6 +46,7 @@ export function ConflictCard({ conflict }: { conflict: TapConflictResponse }): R
             label={t("records.conflict.dismiss")}
             onPress={() => setIsConfirming(true)}
           />
+          {canFile && <FixConflictButton conflict={conflict} />}
         </ButtonRow>
       )}
       <ConfirmSheet

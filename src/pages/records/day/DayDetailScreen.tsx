@@ -3,7 +3,7 @@ import { Calendar, CloudChange } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { MonthRecordsResponse } from "../../../api/generated/types.gen";
+import type { CorrectionResponse, MonthRecordsResponse } from "../../../api/generated/types.gen";
 import {
   EmptyState,
   Header,
@@ -15,6 +15,14 @@ import {
 } from "../../../components";
 import { useMembership } from "../../../services/session/AccountProvider";
 import { formatDate, formatDuration, formatMoney, formatTime, getMonth } from "../../../utils";
+import { listStandaloneCorrections } from "../../corrections/dayCorrections";
+import {
+  AddShiftButton,
+  CorrectionsError,
+  StandaloneCorrectionCard,
+  useCanFileCorrection,
+} from "../../corrections/DaySections";
+import { useMonthCorrectionsQuery } from "../../corrections/queries";
 import { ClosedMonthBanner } from "../RecordsBanners";
 import { useMonthRecordsQuery, usePendingTaps } from "../useMonthRecordsQuery";
 import { ConflictCard } from "./ConflictCard";
@@ -29,6 +37,8 @@ export function DayDetailScreen({ route: { params } }: DayDetailProps): ReactNod
   const { id: ownId, workplace } = useMembership();
   const { date, membershipId = ownId } = params;
   const query = useMonthRecordsQuery(membershipId, getMonth(date));
+  const correctionsQuery = useMonthCorrectionsQuery(membershipId, getMonth(date));
+  const canFile = useCanFileCorrection(query.data);
 
   function getSummary({ dailyTotals, shifts }: MonthRecordsResponse): string {
     const total = dailyTotals.find((dailyTotal) => dailyTotal.date === date);
@@ -54,25 +64,48 @@ export function DayDetailScreen({ route: { params } }: DayDetailProps): ReactNod
           status={query.data && getStatusLine(query.data)}
         />
       }
-      onRefresh={query.refetch}
+      footer={canFile && <AddShiftButton membershipId={membershipId} date={date} />}
+      onRefresh={() => Promise.all([query.refetch(), correctionsQuery.refetch()])}
     >
       <QueryState query={query} skeleton={<SkeletonCards heights={[92, 140]} />}>
-        {(records) => <DayContent date={date} records={records} />}
+        {(records) => (
+          <>
+            <CorrectionsError query={correctionsQuery} />
+            <DayContent
+              date={date}
+              records={records}
+              corrections={correctionsQuery.data ?? []}
+              canFile={canFile}
+            />
+          </>
+        )}
       </QueryState>
     </Screen>
   );
 }
 
-function DayContent({ date, records }: { date: string; records: MonthRecordsResponse }): ReactNode {
+interface DayContentProps {
+  date: string;
+  records: MonthRecordsResponse;
+  corrections: CorrectionResponse[];
+  canFile: boolean;
+}
+
+function DayContent({ date, records, corrections, canFile }: DayContentProps): ReactNode {
   const { t } = useTranslation();
   const shifts = records.shifts.filter((shift) => shift.date === date);
   const conflicts = records.conflicts.filter((conflict) => conflict.date === date);
   const pendingTaps = usePendingTaps(records.membershipId, date);
-  const isEmpty = shifts.length + conflicts.length + pendingTaps.length === 0;
+  const standaloneCorrections = listStandaloneCorrections(corrections, date, shifts);
+  const isEmpty =
+    shifts.length + conflicts.length + pendingTaps.length + standaloneCorrections.length === 0;
   return (
     <>
       <ClosedMonthBanner records={records} />
-      <ShiftList shifts={shifts} />
+      <ShiftList shifts={shifts} corrections={corrections} canFile={canFile} />
+      {standaloneCorrections.map((correction) => (
+        <StandaloneCorrectionCard key={correction.id} correction={correction} />
+      ))}
       {pendingTaps.map(({ idempotencyKey, type, time }) => (
         <ListRow
           key={idempotencyKey}
@@ -84,7 +117,7 @@ function DayContent({ date, records }: { date: string; records: MonthRecordsResp
         />
       ))}
       {conflicts.map((conflict) => (
-        <ConflictCard key={conflict.id} conflict={conflict} />
+        <ConflictCard key={conflict.id} conflict={conflict} canFile={canFile} />
       ))}
       <EventHistory date={date} events={shifts.flatMap((shift) => shift.events)} />
       {isEmpty && (

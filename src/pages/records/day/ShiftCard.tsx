@@ -7,6 +7,7 @@ import type { ShiftDetailResponse } from "../../../api/generated/types.gen";
 import { Card, IconTile, Pill, Row, Stack, Text } from "../../../components";
 import { createStyles, radii, spacing, type Tone } from "../../../theme";
 import { formatDuration } from "../../../utils";
+import { StatusPill } from "../../corrections/StatusPill";
 import { formatShiftTimes } from "../dayNotices";
 import type { TimelineSpan } from "./timeline";
 
@@ -33,9 +34,15 @@ function listShiftMarks(shift: ShiftDetailResponse): ShiftMark[] {
 interface ShiftCardProps extends PropsWithChildren {
   shift: ShiftDetailResponse;
   span: TimelineSpan;
+  hasPendingCorrection: boolean;
 }
 
-export function ShiftCard({ shift, span, children }: ShiftCardProps): ReactNode {
+export function ShiftCard({
+  shift,
+  span,
+  hasPendingCorrection,
+  children,
+}: ShiftCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const duration =
@@ -52,6 +59,7 @@ export function ShiftCard({ shift, span, children }: ShiftCardProps): ReactNode 
             <Text variant="meta">{shift.isVoided ? t("records.voidedShiftHint") : duration}</Text>
           </Stack>
           <Row wrap gap="xs" style={styles.marks}>
+            {hasPendingCorrection && <StatusPill status="pending" />}
             {listShiftMarks(shift).map((mark) => (
               <Pill key={mark} tone={MARK_TONES[mark]} label={t(`records.marks.${mark}`)} />
             ))}

@@ -3,21 +3,38 @@ import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import type { ShiftDetailResponse } from "../../../api/generated/types.gen";
+import type { CorrectionResponse, ShiftDetailResponse } from "../../../api/generated/types.gen";
 import { Row, Text } from "../../../components";
 import { useTheme } from "../../../theme";
 import { formatDuration, formatSpokenDuration } from "../../../utils";
+import { isPending, listShiftCorrections } from "../../corrections/dayCorrections";
+import { ShiftCorrections } from "../../corrections/DaySections";
 import { ShiftCard } from "./ShiftCard";
 import { getBreakMinutes, getTimelineSpan } from "./timeline";
 
+interface ShiftListProps {
+  shifts: ShiftDetailResponse[];
+  corrections: CorrectionResponse[];
+  canFile: boolean;
+}
+
 /** The shifts of one day, in order, with the breaks between them. */
-export function ShiftList({ shifts }: { shifts: ShiftDetailResponse[] }): ReactNode {
-  return shifts.map((shift) => (
-    <Fragment key={shift.id}>
-      <BreakRow minutes={getBreakMinutes(shift, shifts)} />
-      <ShiftCard shift={shift} span={getTimelineSpan(shift, shifts)} />
-    </Fragment>
-  ));
+export function ShiftList({ shifts, corrections, canFile }: ShiftListProps): ReactNode {
+  return shifts.map((shift) => {
+    const shiftCorrections = listShiftCorrections(corrections, shift);
+    return (
+      <Fragment key={shift.id}>
+        <BreakRow minutes={getBreakMinutes(shift, shifts)} />
+        <ShiftCard
+          shift={shift}
+          span={getTimelineSpan(shift, shifts)}
+          hasPendingCorrection={shiftCorrections.some(isPending)}
+        >
+          <ShiftCorrections shift={shift} corrections={shiftCorrections} canFile={canFile} />
+        </ShiftCard>
+      </Fragment>
+    );
+  });
 }
 
 function BreakRow({ minutes }: { minutes: number }): ReactNode {
