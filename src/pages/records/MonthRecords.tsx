@@ -9,13 +9,9 @@ import { Card, ErrorState, Header, ListRow, MonthSelector, Pill, Screen } from "
 import { useMembership } from "../../services/session/AccountProvider";
 import { useToday } from "../../services/taps/useClock";
 import { spacing } from "../../theme";
-<<<<<<< ours
 import { formatDate, getMonth } from "../../utils";
-=======
-import { formatDate, formatMonth, getMonth } from "../../utils";
 import { listCorrectionNotices } from "../corrections/dayCorrections";
 import { useMonthCorrectionsQuery } from "../corrections/queries";
->>>>>>> theirs
 import { RejectedTapBanners } from "../home/clock/RejectedTapBanners";
 import { CalendarGrid } from "./CalendarGrid";
 import { listDayNotices } from "./dayNotices";
