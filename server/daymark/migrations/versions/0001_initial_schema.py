@@ -481,6 +481,34 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "overtime_carryovers",
+        sa.Column("workplace_id", sa.Uuid(), nullable=False),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_overtime_carryovers_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workplace_id", "first_day"],
+            ["closed_months.workplace_id", "closed_months.first_day"],
+            name=op.f("fk_overtime_carryovers_workplace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workplace_id", "first_day", "membership_id", name=op.f("pk_overtime_carryovers")
+        ),
+    )
+    op.create_index(
+        op.f("ix_overtime_carryovers_membership_id"),
+        "overtime_carryovers",
+        ["membership_id"],
+        unique=False,
+    )
+    op.create_table(
         "rejected_taps",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("membership_id", sa.Uuid(), nullable=False),
@@ -1140,6 +1168,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shifts_membership_id_started_at"), table_name="shifts")
     op.drop_table("shifts")
     op.drop_table("rejected_taps")
+    op.drop_index(op.f("ix_overtime_carryovers_membership_id"), table_name="overtime_carryovers")
+    op.drop_table("overtime_carryovers")
     op.drop_index(
         op.f("ix_notifications_user_id_created_at_sequence_number"), table_name="notifications"
     )
