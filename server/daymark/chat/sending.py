@@ -29,7 +29,7 @@ SEND_LIMIT = RateLimit("message_send", max_attempts=300, window=timedelta(minute
 
 
 async def send_message(context: Context, user: User, request: SendRequest) -> MessageResponse:
-    """Store and deliver a message. A known `idempotencyKey` only returns the stored one."""
+    """Store, commit and deliver a message. A known `idempotencyKey` returns the stored one."""
     access = await get_thread_access(context, user, request.thread_id, should_lock=True)
     stored_message = await context.session.scalar(
         select(Message).filter_by(
@@ -48,6 +48,8 @@ async def send_message(context: Context, user: User, request: SendRequest) -> Me
 
     response = build_message_response(message, access.member.workplace)
     context.publish(list_user_rooms(members), "message:new", response)
+    # The event and the thread's lock do not wait for the recipients' push settings.
+    await context.commit()
     await push_to_recipients(context, access, members, message)
     return response
 

@@ -92,7 +92,7 @@ it("shows who has read a message as they read it", async () => {
 
 it("keeps a draft across a restart", async () => {
   new FakeChatServer();
-  const { user, restart } = await renderThread();
+  const { restart } = await renderThread();
   await enterText("Message", "Half a thou");
 
   await restart();
@@ -102,7 +102,7 @@ it("keeps a draft across a restart", async () => {
 
 it("keeps text over the limit and says by how much", async () => {
   new FakeChatServer();
-  const { user } = await renderThread();
+  await renderThread();
 
   await enterText("Message", "😀".repeat(4002));
 
@@ -194,6 +194,18 @@ it("shows a failed load as an error, not as an empty thread", async () => {
   await renderThread();
 
   expect(await screen.findByText("Couldn’t load this")).toBeOnTheScreen();
+});
+
+it("keeps cached messages and offers Retry when the catch-up fails", async () => {
+  new FakeChatServer(createMessages(1, 1));
+  const { restart } = await renderThread();
+  await screen.findByText("m1");
+  mockApi("GET /threads/:id/messages", createErrorResponse(422, "invalid"));
+
+  await restart();
+
+  await screen.findByText("Couldn’t check for new messages.");
+  expect(screen.getByText("m1")).toBeOnTheScreen();
 });
 
 it("has no composer for a colleague who has left", async () => {

@@ -48,7 +48,7 @@ function ThreadConversation({ thread }: { thread: ThreadResponse }): ReactNode {
       thread={thread}
       parentId={null}
       messages={listRecentMessages(history)}
-      failedSync={history.range && sync.isError ? sync : null}
+      failedSync={sync.isError ? sync : null}
       header={
         <Header
           title={thread.title}

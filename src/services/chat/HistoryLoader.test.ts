@@ -14,7 +14,7 @@ async function loadHistory(server: FakeChatServer) {
   setApiUrl(API_URL);
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   const histories = new HistoryStore(queryClient, LISTENERS);
-  const loader = new HistoryLoader(histories, createSocket(API_URL, "token"), "token");
+  const loader = new HistoryLoader(histories, createSocket(API_URL, "token").connect(), "token");
   await loader.catchUp(THREAD_ID);
   return { server, queryClient, histories, loader };
 }
@@ -31,6 +31,15 @@ it.each([122, 450])("fills the gap between m1 and a live m%i, once each", async 
   histories.merge(THREAD_ID, [createMessage(last)]);
 
   await loader.catchUp(THREAD_ID);
+
+  expect(histories.get(THREAD_ID).messages).toEqual(server.messages);
+});
+
+it("catches up when the ack of join is ahead of the history", async () => {
+  const { server, histories, loader } = await loadHistory(new FakeChatServer(createMessages(1, 1)));
+  server.messages = createMessages(1, 2);
+
+  await loader.join(THREAD_ID);
 
   expect(histories.get(THREAD_ID).messages).toEqual(server.messages);
 });

@@ -3,7 +3,7 @@ import type { Socket } from "socket.io-client";
 import { listComments, listMessages } from "../../api/generated/sdk.gen";
 import type { ListMessagesData, ListMessagesResponse } from "../../api/generated/types.gen";
 import { emitEvent } from "../../api/socket";
-import { hasGap, hasOlderMessages, replaceMembers, startRange } from "./history";
+import { hasGap, hasOlderMessages, isBehind, replaceMembers, startRange } from "./history";
 import type { HistoryStore } from "./HistoryStore";
 
 const CATCH_UP_PAGE_SIZE = 200;
@@ -36,6 +36,11 @@ export class HistoryLoader {
     this.histories.merge(threadId, state.tombstones, (history) =>
       replaceMembers(history, state.members),
     );
+    // A message sent after the last page but before the socket connected had no event.
+    await this.catchUps.get(threadId);
+    if (isBehind(this.histories.get(threadId), state.lastSequenceNumber)) {
+      await this.catchUp(threadId);
+    }
   }
 
   /** Fetches older pages until one adds a row to the thread: a page can be all comments. */

@@ -30,6 +30,8 @@ export function useChatEvents(chat: Chat): void {
   useSocketEvent("connect", () => {
     void outbox.flush();
     readMarkers.flush();
+    // Also at the first connection: the lists may have been fetched before it.
+    refetchThreadLists(queryClient);
   });
 
   useSocketEvent("message:new", (message) => {

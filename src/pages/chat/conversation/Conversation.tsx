@@ -21,7 +21,7 @@ interface ConversationProps {
   /** The message whose comments are shown, or null for the thread itself. */
   parentId: string | null;
   messages: MessageResponse[];
-  /** The catch-up, if it failed while there are cached messages to show. */
+  /** The catch-up, if it failed. Without any row, `empty` shows that failure. */
   failedSync: UseQueryResult | null;
   header: ReactNode;
   empty?: ReactNode;
@@ -83,7 +83,7 @@ export function Conversation({
         header={
           <>
             {header}
-            <SyncNotice failedSync={failedSync} />
+            <SyncNotice failedSync={rows.length > 0 ? failedSync : null} />
           </>
         }
         footer={
