@@ -1,6 +1,12 @@
 import { listMessages } from "../src/api/generated/sdk.gen";
-import { choosePhotos, expect, setOffline, tapNotification, test as base } from "./support";
-import type { TestMember } from "./support";
+import {
+  choosePhotos,
+  expect,
+  setOffline,
+  tapNotification,
+  test as base,
+  type TestMember,
+} from "./support";
 import {
   getBubble,
   getChannelId,

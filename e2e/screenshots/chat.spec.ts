@@ -2,6 +2,7 @@ import { deleteMessage } from "../../src/api/generated/sdk.gen";
 import { capture, choosePhotos, createPhotoFile, expect, setOffline, test } from "../support";
 import {
   getBubble,
+  getChannelId,
   getThreadRow,
   openMessagesTab,
   openThread,
@@ -133,8 +134,10 @@ test("long text, a tombstone, a comment and an upload", async ({ accounts, openA
 });
 
 test("former member", async ({ accounts, openApp }) => {
-  const page = await openApp(await accounts.signInDemoUser("leo"));
-  await openMessagesTab(page);
+  const threadId = await getChannelId(await accounts.signInDemoUser("dana"));
+  const page = await openApp(await accounts.signInDemoUser("leo"), {
+    initialNotification: { type: "chat_message", threadId },
+  });
   await expect(page.getByText("Messages have ended")).toBeVisible();
   await capture(page, "chat/former-member");
 });

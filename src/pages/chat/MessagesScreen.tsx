@@ -7,16 +7,10 @@ import { useStore } from "zustand";
 import { Card, EmptyState, Header, IconButton, ListScreen } from "../../components";
 import { useChat } from "../../services/chat/ChatContext";
 import { useThreadsQuery } from "../../services/chat/hooks";
-import { useMembership } from "../../services/session/AccountProvider";
 import { PermissionPrompt } from "../notifications/PermissionCard";
-import { ChatUnavailableScreen } from "./ChatUnavailableScreen";
 import { ThreadRow } from "./ThreadRow";
 
 export function MessagesScreen(): ReactNode {
-  return useMembership().active ? <ThreadList /> : <ChatUnavailableScreen />;
-}
-
-function ThreadList(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useThreadsQuery();

@@ -6,6 +6,7 @@ import {
   createAdminMe,
   createErrorResponse,
   createMe,
+  createMembership,
   createUser,
   enterText,
   getButton,
@@ -232,6 +233,14 @@ it("says so when the thread is not one of the user's", async () => {
   await renderScreen(<ThreadScreen route={{ params: { threadId: "other" } }} />);
 
   expect(await screen.findByText("Not available")).toBeOnTheScreen();
+});
+
+it("tells a former member that messages have ended", async () => {
+  const me = createMe({ memberships: [createMembership({ active: false })] });
+
+  await renderScreen(<ThreadScreen route={{ params: { threadId: THREAD_ID } }} />, { me });
+
+  expect(screen.getByText("Messages have ended")).toBeOnTheScreen();
 });
 
 it("sends a comment on a message that is older than the loaded history", async () => {
