@@ -5,7 +5,8 @@ export interface Point {
   y: number;
 }
 
-const STEP_COUNT = 20;
+/** A pan needs several moves within its first 15 points to start with a velocity. */
+const STEP_COUNT = 60;
 const STEP_MS = 16;
 /** `pauseAt` rejects a time that has passed by the time it runs. */
 const PAUSE_DELAY_MS = 5000;

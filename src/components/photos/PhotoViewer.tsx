@@ -21,9 +21,7 @@ import { PhotoViewerPage, type ViewerPhoto } from "./PhotoViewerPage";
 const MAX_ZOOM_SCALE = 4;
 /** The current photo and its two neighbours are mounted. */
 const MOUNTED_PAGE_COUNT = 3;
-/** In points and in points per second. */
-const CLOSE_DISTANCE = 120;
-const CLOSE_VELOCITY = 900;
+const CLOSE_DISTANCE = 140;
 
 export interface PhotoViewerProps {
   photos: ViewerPhoto[];
@@ -32,7 +30,7 @@ export interface PhotoViewerProps {
   onClose: () => void;
 }
 
-/** Shows photos full screen: pinch or double-tap to zoom, swipe to page, swipe down to close. */
+/** Shows photos full screen: pinch or double-tap to zoom, swipe to page, pull down to close. */
 export function PhotoViewer({ initialIndex, ...props }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const isMotionReduced = useReduceMotion();
@@ -71,10 +69,10 @@ function ViewerContent({
   const [failedIndexes, setFailedIndexes] = useState<number[]>([]);
   const currentPhoto = photos[index];
 
-  function closeAfterPull({ released, translateY, velocityY }: VerticalPullOptions): void {
+  function closeAfterPull({ translateY }: VerticalPullOptions): void {
     "worklet";
-    const isPulledDown = translateY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY;
-    if (released && isPulledDown) scheduleOnRN(onClose);
+    // With reduced motion the gallery never reports the release, so the distance alone decides.
+    if (translateY > CLOSE_DISTANCE) scheduleOnRN(onClose);
   }
 
   return (

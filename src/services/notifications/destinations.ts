@@ -1,6 +1,9 @@
 import type { NotificationTarget, NotificationType } from "../../api/generated/types.gen";
 import type { Destination } from "../../routes/navigation";
 
+/** A notification that the app schedules itself. */
+type LocalNotificationType = "still_working";
+
 /** Returns a falsy value when `target` lacks an id that the screen needs. */
 type DestinationBuilder = (target: NotificationTarget) => Destination | "" | null | undefined;
 
@@ -23,7 +26,7 @@ const openMonth: DestinationBuilder = ({ month, membershipId }) =>
   month && membershipId && { name: "MemberRecords", params: { month, membershipId } };
 
 /** The screen that each type of notification opens. */
-const BUILDER_BY_TYPE: Record<NotificationType, DestinationBuilder> = {
+const BUILDER_BY_TYPE: Record<NotificationType | LocalNotificationType, DestinationBuilder> = {
   chat_message: openThread,
   correction_requested: openDay,
   correction_filed: openDay,
@@ -43,6 +46,7 @@ const BUILDER_BY_TYPE: Record<NotificationType, DestinationBuilder> = {
   month_reopened: openMonth,
   inquiry_answered: () => ({ name: "Support" }),
   member_export_ready: openHome,
+  still_working: openHome,
 };
 
 /** The inbox is the destination of a type that this version of the app does not know. */
