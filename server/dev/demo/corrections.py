@@ -44,7 +44,7 @@ async def load_decided_request(
 ) -> None:
     member = demo.members[first_name]
     shift = await get_first_shift(context, member, demo.get_instant(days_ago, "00:00"))
-    original_end = shift.started_at + timedelta(minutes=shift.minutes or 0)
+    original_end = shift.ended_at or demo.now
     proposed_end = original_end.replace(second=0) + timedelta(minutes=extra_minutes)
     context.now = proposed_end + timedelta(hours=1)
     correction = await file_request(

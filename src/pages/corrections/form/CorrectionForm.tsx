@@ -68,8 +68,11 @@ export function CorrectionForm({
         guard.allowLeaving();
         onOpenDay(correction.date);
       } catch (error) {
-        // The time fields show the preview's verdict, which this refusal has made stale.
-        if (error instanceof ApiError && error.status === 422) void preview.refetch();
+        if (error instanceof ApiError && error.status === 422) {
+          // The time fields show the preview's answer, which is now stale, and may be scrolled away.
+          void preview.refetch();
+          showToast({ type: "error", title: t("corrections.form.notSent") });
+        }
         throw error;
       }
     },

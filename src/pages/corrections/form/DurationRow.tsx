@@ -2,8 +2,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Pill, Row, Skeleton, Text } from "../../../components";
-import { formatDuration, formatSignedDuration, formatSpokenDuration } from "../../../utils";
+import { Pill, Row, Skeleton, Stack, Text } from "../../../components";
+import {
+  formatDuration,
+  formatSignedDuration,
+  formatSpokenDuration,
+  formatTimeWithSeconds,
+  parseWallClock,
+} from "../../../utils";
 import { getRefusal, type PreviewQuery } from "./usePreviewQuery";
 
 interface DurationRowProps {
@@ -12,14 +18,20 @@ interface DurationRowProps {
   recordedMinutes: number | null;
 }
 
+/** A start that keeps its seconds makes the shift a minute shorter than the fields suggest. */
+function hasSeconds(timestamp: string): boolean {
+  return parseWallClock(timestamp).getUTCSeconds() > 0;
+}
+
 /** The length of the proposed shift, as the server resolves it. */
 export function DurationRow({ preview, recordedMinutes }: DurationRowProps): ReactNode {
   const { t } = useTranslation();
   const refusal = getRefusal(preview);
+  const data = preview.isSuccess ? preview.data : undefined;
+  const start = data?.proposedStart;
 
   function renderValue(): ReactNode {
     if (preview.isLoading) return <Skeleton width={72} height={18} />;
-    const data = preview.isSuccess ? preview.data : undefined;
     const minutes = refusal?.code === "shift_unchanged" ? recordedMinutes : data?.proposedMinutes;
     if (typeof minutes === "number") {
       const difference = recordedMinutes === null ? 0 : (data?.differenceMinutes ?? 0);
@@ -39,10 +51,17 @@ export function DurationRow({ preview, recordedMinutes }: DurationRowProps): Rea
 
   return (
     <Row wrap justify="space-between" aria-live="polite" style={styles.row}>
-      <Text variant="rowTitle">{t("corrections.form.duration")}</Text>
+      <Stack gap="none">
+        <Text variant="rowTitle">{t("corrections.form.duration")}</Text>
+        {start && hasSeconds(start) && (
+          <Text variant="caption">
+            {t("corrections.form.countedFrom", { time: formatTimeWithSeconds(start) })}
+          </Text>
+        )}
+      </Stack>
       {renderValue()}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 28 } });
+const styles = StyleSheet.create({ row: { minHeight: 36 } });

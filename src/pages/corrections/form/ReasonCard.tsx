@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card, Chip, ChipGroup, type Form, FormTextField } from "../../../components";
+import { Card, Chip, ChipGroup, Field, type Form, FormTextField } from "../../../components";
 import { MAX_TEXT_LENGTH } from "../correctionText";
 import type { CorrectionValues } from "./values";
 
@@ -17,30 +17,36 @@ export function ReasonCard({ form }: { form: Form<CorrectionValues> }): ReactNod
   const presets: string[] = PRESETS_BY_TYPE[type].map((key) =>
     t(`corrections.form.presets.${key}`),
   );
-  // A preset replaces the reason, so none is offered over the user's own text.
-  const hasOwnText = reason.trim() !== "" && !presets.includes(reason);
+
+  /** A preset replaces another preset, and is appended to the user's own text. */
+  function applyPreset(preset: string): void {
+    const ownText = presets.includes(reason) ? "" : reason;
+    void form.setFieldValue("reason", `${ownText.trim()} ${preset}`.trim());
+  }
+
   return (
-    <Card gap="sm">
-      <FormTextField
-        multiline
-        form={form}
-        name="reason"
-        label={t("corrections.form.reason")}
-        placeholder={t("corrections.form.reasonPlaceholder")}
-        characterLimit={MAX_TEXT_LENGTH}
-      />
-      {!hasOwnText && (
+    <Card>
+      <Field label={t("corrections.form.reason")}>
         <ChipGroup>
           {presets.map((preset) => (
             <Chip
               key={preset}
               label={preset}
               selected={preset === reason}
-              onPress={() => void form.setFieldValue("reason", preset)}
+              onPress={() => applyPreset(preset)}
             />
           ))}
         </ChipGroup>
-      )}
+      </Field>
+      <FormTextField
+        multiline
+        hideLabel
+        form={form}
+        name="reason"
+        label={t("corrections.form.reason")}
+        placeholder={t("corrections.form.reasonPlaceholder")}
+        characterLimit={MAX_TEXT_LENGTH}
+      />
     </Card>
   );
 }

@@ -47,7 +47,7 @@ export function RecordSummary({ prefill, preview, onOpenDay }: RecordSummaryProp
             time: formatTime(conflict.effectiveTime),
           })}
           message={getConflictReasonText(conflict)}
-          action={openDayAction}
+          action={{ label: t("corrections.form.seeDayOrDismiss"), onPress: onOpenDay }}
         />
       )}
       {shift && (

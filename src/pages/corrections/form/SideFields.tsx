@@ -1,3 +1,4 @@
+import { Clock } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +9,7 @@ import {
   FieldError,
   type Form,
   FormDateTimeField,
-  OptionRow,
+  MenuRow,
   Stack,
 } from "../../../components";
 import { useToday } from "../../../services/taps/useClock";
@@ -100,13 +101,13 @@ function ClockChangeOptions({
       {(["earlier", "later"] as const).map((candidate) => {
         const timestamp = details[candidate] ?? "";
         return (
-          <OptionRow
+          <MenuRow
             key={candidate}
             label={t(`corrections.form.clockChange.${code}.${candidate}`, {
               time: formatTime(timestamp),
             })}
             description={t(`corrections.form.clockChange.${candidate}`)}
-            selected={false}
+            icon={Clock}
             onPress={() => onSelect(timestamp)}
           />
         );

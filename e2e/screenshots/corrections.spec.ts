@@ -1,0 +1,163 @@
+import { capture, expect, pickDateTime, setOffline, test } from "../support";
+import { getDayCell, openRecordsTab, sendTap } from "../support/attendance";
+import {
+  fileCorrection,
+  getExactButton,
+  getPickerField,
+  openCorrectionsList,
+  openDay,
+  sendRequest,
+} from "../support/corrections";
+
+const MAIN_SCREEN = { hasVariants: true, hasAxeScan: true };
+
+test("a worker's requests", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("mina"));
+  await openRecordsTab(page);
+  await expect(page.getByText(/1 correction pending/)).toBeVisible();
+  await capture(page, "corrections/records");
+
+  await getDayCell(page, "March 8").click();
+  await expect(page.getByText(/Approved by/)).toBeVisible();
+  await capture(page, "corrections/day-approved");
+
+  await getExactButton(page, "Back").click();
+  await getDayCell(page, "March 17").click();
+  await expect(page.getByText(/Waiting for a manager/)).toBeVisible();
+  await capture(page, "corrections/day-pending", MAIN_SCREEN);
+
+  await page.getByText("Withdraw", { exact: true }).click();
+  await expect(page.getByText("Withdraw this request?")).toBeVisible();
+  await capture(page, "corrections/withdraw");
+});
+
+test("the form", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("mina"));
+  await openDay(page, "March 17");
+  await getExactButton(page, "Request correction").click();
+  await pickDateTime(getPickerField(page, "End time"), "16:15");
+  await expect(page.getByText("Duration").locator("..")).toContainText("3h1");
+  await capture(page, "corrections/form", MAIN_SCREEN);
+
+  await pickDateTime(getPickerField(page, "Start time"), "12:00");
+  await getExactButton(page, "Send request").click();
+  await expect(page.getByText(/This overlaps/)).toBeVisible();
+  await capture(page, "corrections/form-errors");
+
+  await page.getByText("Remove shift").click();
+  await page.getByText("Tapped by mistake").click();
+  await setOffline(page, true);
+  await getExactButton(page, "Send request").click();
+  await expect(page.getByText("Retry")).toBeVisible();
+  await capture(page, "corrections/form-void-offline");
+});
+
+test("a missed shift on a daylight-saving night", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.createWorker(await accounts.createAdmin()));
+  await openDay(page, "March 13");
+  await getExactButton(page, "Add a missed shift").click();
+  await expect(page.getByText("Choose both times")).toBeVisible();
+  await capture(page, "corrections/form-add");
+
+  await pickDateTime(getPickerField(page, "Start time"), "22:00");
+  await pickDateTime(getPickerField(page, "End time"), "02:30");
+  await expect(page.getByText("After the clocks changed")).toBeVisible();
+  await capture(page, "corrections/form-clock-change");
+
+  await page.getByText("After the clocks changed").click();
+  await sendRequest(page, "I covered the night shift.");
+  await expect(page.getByText(/Waiting for a manager/)).toBeVisible();
+  await capture(page, "corrections/day-missed");
+});
+
+test("a tap conflict", async ({ accounts, openApp }) => {
+  const worker = await accounts.createWorker(await accounts.createAdmin());
+  await sendTap(worker, "out", 90);
+  const page = await openApp(worker);
+  await page.getByText("Review", { exact: true }).click();
+  await expect(page.getByText("Choose both times")).toBeVisible();
+  await capture(page, "corrections/form-conflict");
+});
+
+test("the admin's list", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("dana"));
+  await expect(page.getByText("2 pending")).toBeVisible();
+  await capture(page, "corrections/admin-home");
+
+  await openCorrectionsList(page);
+  await expect(page.getByText("2 waiting for you")).toBeVisible();
+  await capture(page, "corrections/pending", MAIN_SCREEN);
+
+  await getExactButton(page, "Reject").first().click();
+  await getExactButton(page, "Reject request").click();
+  await expect(page.getByText("Write a note to say why.")).toBeVisible();
+  await capture(page, "corrections/reject");
+
+  await getExactButton(page, "Cancel").click();
+  await page.getByText("Decided").click();
+  await expect(page.getByText(/Rejected by/)).toBeVisible();
+  await capture(page, "corrections/decided", MAIN_SCREEN);
+});
+
+test("the list without data", async ({ accounts, openApp }) => {
+  const admin = await accounts.createAdmin();
+  const page = await openApp(admin, {
+    beforeLaunch: (page) => page.route("**/corrections?*decided*", () => {}),
+  });
+  await openCorrectionsList(page);
+  await expect(page.getByText("Nothing waiting for you")).toBeVisible();
+  await capture(page, "corrections/empty");
+
+  await page.getByText("Decided").click();
+  await capture(page, "corrections/loading");
+});
+
+test("a failed load", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.createAdmin(), {
+    beforeLaunch: (page) => page.route("**/corrections?*", (route) => route.abort()),
+  });
+  await openCorrectionsList(page);
+  await expect(page.getByText("Couldn’t load this")).toBeVisible();
+  await capture(page, "corrections/error");
+});
+
+test("a refused approval", async ({ accounts, openApp }) => {
+  const admin = await accounts.createAdmin();
+  const worker = await accounts.createWorker(admin, {
+    displayName: "Maximiliana Featherstonehaugh-Okonkwo",
+  });
+  const proposal = {
+    type: "add",
+    proposedStart: "2027-03-22T22:30:00",
+    proposedEnd: "2027-03-23T10:45:00",
+  } as const;
+  await fileCorrection(worker, proposal, "I did the stocktake overnight. ".repeat(4));
+  await fileCorrection(worker, proposal, "I did the stocktake overnight. ".repeat(4));
+  const page = await openApp(admin);
+  await openCorrectionsList(page);
+  await getExactButton(page, "Approve").first().click();
+  await expect(page.getByText("1 waiting for you")).toBeVisible();
+  await getExactButton(page, "Approve").click();
+  await expect(page.getByText(/This overlaps/)).toBeVisible();
+  await capture(page, "corrections/approval-refused", { hasVariants: true });
+});
+
+test("the reminder", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("mina"));
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByText("Shift reminder").click();
+  await page.getByText("After 9 hours").click();
+  await capture(page, "corrections/reminder", MAIN_SCREEN);
+});
+
+test("a forgotten shift, filed by the admin", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("dana"));
+  await page.getByRole("button", { name: /Tom Novak.*Needs correction/ }).click();
+  await pickDateTime(getPickerField(page, "End time"), "22:00");
+  await expect(page.getByText("Duration").locator("..")).toContainText(/\dh\d\dm/);
+  await capture(page, "corrections/form-open-shift");
+
+  await sendRequest(page, "Tom left at closing time.");
+  await expect(getExactButton(page, "Approve")).toBeVisible();
+  await capture(page, "corrections/day-admin");
+});
