@@ -1,1 +1,3 @@
-export const filesScreens = {};
+import { FilesScreen } from "./FilesScreen";
+
+export const filesScreens = { OwnFiles: FilesScreen };

@@ -1,3 +1,7 @@
+import { useUnsignedContractCount } from "../contracts/useUnsignedContractCount";
+import { useDocumentActionCount } from "../documents/useDocumentActionCount";
+
+/** The documents that the user must upload, plus the contracts that they can sign. */
 export function useFilesBadgeCount(): number {
-  return 0;
+  return (useDocumentActionCount() ?? 0) + useUnsignedContractCount();
 }

@@ -1,0 +1,69 @@
+import type { RequirementStatus } from "../../api/generated/types.gen";
+import { i18n } from "../../i18n";
+import type { Tone } from "../../theme";
+import { formatDate, formatRelativeDays } from "../../utils";
+
+export interface HasStatus {
+  status: RequirementStatus;
+}
+
+export const TONE_BY_STATUS: Record<RequirementStatus, Tone> = {
+  expired: "danger",
+  resubmission_requested: "accent",
+  expiring: "warning",
+  missing: "neutral",
+  submitted: "success",
+  not_required: "neutral",
+};
+
+/** The statuses that call for an upload, most urgent first. */
+const ACTION_STATUSES = ["expired", "resubmission_requested", "expiring", "missing"] as const;
+const STATUS_ORDER: RequirementStatus[] = [...ACTION_STATUSES, "submitted", "not_required"];
+
+export function needsAction({ status }: HasStatus): boolean {
+  return status !== "submitted" && status !== "not_required";
+}
+
+export function compareUrgency(left: HasStatus, right: HasStatus): number {
+  return STATUS_ORDER.indexOf(left.status) - STATUS_ORDER.indexOf(right.status);
+}
+
+export function countWithStatus(items: HasStatus[], ...statuses: RequirementStatus[]): number {
+  return items.filter(({ status }) => statuses.includes(status)).length;
+}
+
+/** An expiring document is still valid, so it counts as on file. */
+export function getProgress(items: HasStatus[]): { onFileCount: number; requiredCount: number } {
+  return {
+    onFileCount: countWithStatus(items, "submitted", "expiring"),
+    requiredCount: items.length - countWithStatus(items, "not_required"),
+  };
+}
+
+/** "1 expired · 2 missing", with at most `maxPartCount` parts, or "All on file". */
+export function describeCounts(items: HasStatus[], maxPartCount = Infinity): string {
+  const parts = ACTION_STATUSES.flatMap((status) => {
+    const count = countWithStatus(items, status);
+    return count > 0 ? [i18n.t(`documents.count.${status}`, { count })] : [];
+  });
+  if (parts.length > 0) return parts.slice(0, maxPartCount).join(" · ");
+  return i18n.t(`documents.count.${getProgress(items).requiredCount > 0 ? "complete" : "none"}`);
+}
+
+/** The line under a row's title, such as "Expires in 14 days". */
+export function describeStatus(
+  status: RequirementStatus,
+  expiresAt: string | null,
+  today: string,
+): string | undefined {
+  if (status === "not_required") return undefined;
+  if (status === "missing") return i18n.t("documents.summary.missing");
+  if (status === "resubmission_requested") return i18n.t("documents.summary.resubmission");
+  if (expiresAt === null) return i18n.t("documents.summary.noExpiry");
+  if (status === "expiring") {
+    return i18n.t("documents.summary.expiring", { when: formatRelativeDays(expiresAt, today) });
+  }
+  const isThisYear = expiresAt.slice(0, 4) === today.slice(0, 4);
+  const date = formatDate(expiresAt, isThisYear ? "short" : "medium");
+  return i18n.t(`documents.summary.${status === "expired" ? "expired" : "valid"}`, { date });
+}
