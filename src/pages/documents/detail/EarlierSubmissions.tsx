@@ -1,14 +1,18 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, type InfiniteData } from "@tanstack/react-query";
 import { Clock } from "iconsax-react-nativejs";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listDocumentsInfiniteOptions } from "../../../api/generated/@tanstack/react-query.gen";
-import type { DocumentResponse } from "../../../api/generated/types.gen";
+import type { DocumentResponse, ListDocumentsResponse } from "../../../api/generated/types.gen";
 import { Banner, Button, ListRow, RowGroup, SectionTitle } from "../../../components";
 import { useMembership } from "../../../services/session/AccountProvider";
 import { formatDate } from "../../../utils";
 import { PageViewer } from "../PageGrid";
+
+function listItems({ pages }: InfiniteData<ListDocumentsResponse>): DocumentResponse[] {
+  return pages.flatMap((page) => page.items);
+}
 
 function SubmissionRow({ document }: { document: DocumentResponse }): ReactNode {
   const { t } = useTranslation();
@@ -48,10 +52,9 @@ export function EarlierSubmissions({
     ...listDocumentsInfiniteOptions({ query: { workplaceId, membershipId, typeId } }),
     initialPageParam: {},
     getNextPageParam: (page) => page.nextCursor,
+    select: listItems,
   });
-  const documents = query.data?.pages
-    .flatMap((page) => page.items)
-    .filter((item) => item.id !== id);
+  const documents = query.data?.filter((document) => document.id !== id);
 
   if (!documents && query.isError) {
     const action = { label: t("common.retry"), onPress: () => void query.refetch() };
