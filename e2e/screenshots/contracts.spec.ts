@@ -33,7 +33,7 @@ test("the workplace's contracts", async ({ accounts, openApp }) => {
   await capture(page, "contracts/editor", FULL_CHECK);
   await scrollToHeading(page, /^Special terms/);
   await capture(page, "contracts/editor-special-terms", FULL_CHECK);
-  await getField(page, "Special term 2").fill("Free pizza 🍕");
+  await getField(page, "Special term 2").fill("No shifts on שבת.");
   await getButton(page, "Send").click();
   await expect(getButton(page, "Send contract")).toBeVisible();
   await capture(page, "contracts/send");

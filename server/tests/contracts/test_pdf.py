@@ -3,6 +3,7 @@ import pytest
 from babel.numbers import format_currency
 
 from daymark.contracts.pdf import typefaces
+from daymark.contracts.pdf.canvas import BODY, Canvas
 from daymark.contracts.pdf.wording import escape_unsupported_characters
 from daymark.workplaces.regions import get_currency_codes
 from tests.helpers.clients import get_body, get_error
@@ -169,3 +170,18 @@ def test_only_the_needed_fonts_are_selected(text, expected_fonts):
 
 def test_unsupported_characters_of_an_email_are_spelled_out():
     assert escape_unsupported_characters("א@example.com") == "[U+05D0]@example.com"
+
+
+@pytest.mark.parametrize("font_name", [typefaces.REGULAR_FONT, *typefaces.FALLBACK_FONTS])
+def test_accepted_characters_are_drawn(font_name, tmp_path, caplog):
+    code_points = sorted(typefaces.load_code_points(font_name))
+    sample = "".join(map(chr, code_points[1 :: len(code_points) // 300]))
+    canvas = Canvas("", "")
+    canvas.load_fonts(sample, tmp_path)
+    canvas.add_page()
+
+    canvas.write_text(sample, BODY)
+    canvas.output()
+
+    # fpdf2 reports a missing glyph only by logging it.
+    assert [record.message for record in caplog.records if record.levelname == "WARNING"] == []

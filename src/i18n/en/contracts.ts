@@ -120,7 +120,7 @@ export const contracts = {
     send: "Send proposal",
     sentToast: "Proposal sent",
     addAsTerm: "Add to special terms",
-    added: "Added",
+    added: "Added to special terms",
   },
   editor: {
     editTitle: "Edit draft",

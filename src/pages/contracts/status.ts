@@ -60,10 +60,11 @@ export function describeEvents(contract: ContractResponse): string[] {
 
 /** The event that matters most in a list: the signing, or else the sending. */
 export function describeMainEvent(contract: ContractResponse): string {
-  const { signedAt, sentAt, updatedAt } = contract;
+  const { status, signedAt, sentAt, updatedAt } = contract;
   if (signedAt) return i18n.t("contracts.events.signed", { date: formatDate(signedAt) });
-  if (sentAt) return i18n.t("contracts.events.sent", { date: formatDate(sentAt) });
-  return i18n.t("contracts.events.saved", { date: formatDate(updatedAt) });
+  const dateStyle = status === "draft" || status === "awaiting_worker" ? "short" : "medium";
+  if (sentAt) return i18n.t("contracts.events.sent", { date: formatDate(sentAt, dateStyle) });
+  return i18n.t("contracts.events.saved", { date: formatDate(updatedAt, dateStyle) });
 }
 
 export function sortByVersion(contracts: ContractResponse[]): ContractResponse[] {

@@ -54,6 +54,10 @@ def needs_shaping(text: str) -> bool:
     )
 
 
+def has_arabic_letter(text: str) -> bool:
+    return any(unicodedata.bidirectional(character) == "AL" for character in set(text))
+
+
 def is_right_to_left(text: str) -> bool:
     """The first strong character sets the direction (Unicode bidirectional algorithm, P2)."""
     classes = map(unicodedata.bidirectional, text)
@@ -83,8 +87,8 @@ class Canvas(FPDF):
 
     def apply_style(self, style: TextStyle, text: str) -> None:
         # With a fallback font, each space starts a new run, which triples Arabic's layout time.
-        has_arabic = typefaces.ARABIC_FONT in typefaces.select_fallback_fonts(text)
-        self.set_font(typefaces.ARABIC_FONT if has_arabic else style.font_name, size=style.size)
+        font_name = typefaces.ARABIC_FONT if has_arabic_letter(text) else style.font_name
+        self.set_font(font_name, size=style.size)
         self.set_text_color(style.color)
         # Shaping makes line breaking several times slower, so only text that needs it gets it.
         self.set_text_shaping(needs_shaping(text))

@@ -13,6 +13,9 @@ SIGNATURE_WIDTH = 76
 SIGNATURE_HEIGHT = 20
 SIGNATURE_SECTION_HEIGHT = 76
 
+# The number of full-width characters that fit under a signature.
+MIN_NAME_LINE_LENGTH = 20
+
 
 def write_title(canvas: Canvas, title: str, subtitle: str, introduction: str) -> None:
     canvas.add_page()
@@ -52,7 +55,12 @@ def draw_signature(canvas: Canvas, signature_png: bytes, left: float) -> None:
 
 
 def write_signatures(canvas: Canvas, content: PdfContent, signature_png: bytes) -> None:
-    canvas.write_heading(content.labels["signatures_heading"], SIGNATURE_SECTION_HEIGHT)
+    # The two columns are written one after the other, so no page break may fall inside them.
+    name_length = max(len(content.employer.name), len(content.worker.name))
+    wrapped_height = name_length // MIN_NAME_LINE_LENGTH * BODY.line_height
+    canvas.write_heading(
+        content.labels["signatures_heading"], SIGNATURE_SECTION_HEIGHT + wrapped_height
+    )
     canvas.write_text(content.labels["agreement"], BODY)
     canvas.ln(3)
     worker_indent = canvas.epw - SIGNATURE_WIDTH

@@ -105,11 +105,11 @@ describe("for the worker", () => {
     const params = { contractId: "contract-1" };
     const { user } = await renderScreen(<ContractScreen route={{ params }} />);
     const retryButton = await screen.findByRole("button", { name: "Retry" });
-    mockContracts(createSignedContract());
+    mockContracts(createSignedContract(), createContract({ version: 2 }));
 
     await user.press(retryButton);
 
-    expect(await screen.findByText("Contract v1")).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: /^v2/ })).toBeOnTheScreen();
   });
 });
 

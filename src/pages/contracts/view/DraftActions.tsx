@@ -3,19 +3,12 @@ import { useMutation } from "@tanstack/react-query";
 import { Trash } from "iconsax-react-nativejs";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { getErrorMessage } from "../../../api/errors";
 import { deleteContractMutation } from "../../../api/generated/@tanstack/react-query.gen";
 import type { ContractResponse } from "../../../api/generated/types.gen";
-import {
-  Button,
-  ButtonRow,
-  ConfirmSheet,
-  IconButton,
-  Row,
-  showToast,
-  Stack,
-} from "../../../components";
+import { Button, ConfirmSheet, IconButton, Row, showToast } from "../../../components";
 import { CONTRACT_TAGS } from "../queries";
 import { SendSheet } from "../SendSheet";
 
@@ -36,23 +29,24 @@ export function DraftActions({ draft }: { draft: ContractResponse }): ReactNode 
   });
 
   return (
-    <Row>
+    <Row wrap>
       <IconButton
         variant="danger"
         icon={Trash}
         label={t("contracts.deleteDraft.action")}
         onPress={() => setOpenSheet("delete")}
       />
-      <Stack fill>
-        <ButtonRow>
-          <Button
-            variant="tinted"
-            label={t("common.edit")}
-            onPress={() => navigation.navigate("EditContract", path)}
-          />
-          <Button label={t("contracts.send.action")} onPress={() => setOpenSheet("send")} />
-        </ButtonRow>
-      </Stack>
+      <Button
+        variant="tinted"
+        label={t("common.edit")}
+        onPress={() => navigation.navigate("EditContract", path)}
+        style={styles.button}
+      />
+      <Button
+        label={t("contracts.send.action")}
+        onPress={() => setOpenSheet("send")}
+        style={styles.button}
+      />
       <SendSheet draft={draft} visible={openSheet === "send"} onClose={() => setOpenSheet(null)} />
       <ConfirmSheet
         destructive
@@ -71,3 +65,5 @@ export function DraftActions({ draft }: { draft: ContractResponse }): ReactNode 
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

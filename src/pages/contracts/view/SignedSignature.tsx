@@ -11,7 +11,7 @@ import { useDevice } from "../../../device";
 import { getMediaUrl } from "../../../services/media";
 import { useSession } from "../../../services/session/SessionProvider";
 import { radii, useTheme } from "../../../theme";
-import { formatDateTime } from "../../../utils";
+import { formatDate } from "../../../utils";
 import { PAPER } from "./paper";
 
 type PdfAction = "printRemotePdf" | "shareRemoteFile";
@@ -48,7 +48,7 @@ export function SignedSignature({ contract }: { contract: ContractResponse }): R
         <Row gap="sm">
           <Lock1 size={18} color={tones.success.text} />
           <Text variant="meta" color="success" weight="semibold" style={styles.caption}>
-            {t("contracts.signature.signedBy", { name, date: formatDateTime(signedAt) })}
+            {t("contracts.signature.signedBy", { name, date: formatDate(signedAt) })}
           </Text>
         </Row>
         {openPdf.isError && (
@@ -81,6 +81,12 @@ export function SignedSignature({ contract }: { contract: ContractResponse }): R
 }
 
 const styles = StyleSheet.create({
-  signature: { height: 132, borderRadius: radii.control, backgroundColor: PAPER.background },
+  signature: {
+    height: 132,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: PAPER.baseline,
+    backgroundColor: PAPER.background,
+  },
   caption: { flex: 1 },
 });
