@@ -16,6 +16,7 @@ import { useTranslation } from "react-i18next";
 
 import { MessagesScreen } from "../pages/chat/MessagesScreen";
 import { useUnreadMessageCount } from "../pages/chat/useUnreadMessageCount";
+import { useDraftRecovery } from "../pages/documents/upload/useDraftRecovery";
 import { FilesScreen } from "../pages/files/FilesScreen";
 import { useFilesBadgeCount } from "../pages/files/useFilesBadgeCount";
 import { AdminHomeScreen } from "../pages/home/AdminHomeScreen";
@@ -67,6 +68,7 @@ const TabNavigator = createBottomTabNavigator({
 
 export const Tabs = TabNavigator.with(function TabsWithLabels({ Navigator }) {
   const { t } = useTranslation();
+  useDraftRecovery();
   const badgeCounts: Partial<Record<string, number>> = {
     Messages: useUnreadMessageCount(),
     Files: useFilesBadgeCount(),

@@ -8,7 +8,6 @@ type LocalNotificationType = "still_working";
 type DestinationBuilder = (target: NotificationTarget) => Destination | "" | null | undefined;
 
 const openHome: DestinationBuilder = () => ({ name: "Tabs", params: { screen: "Home" } });
-const openFiles: DestinationBuilder = () => ({ name: "Tabs", params: { screen: "Files" } });
 
 const openThread: DestinationBuilder = ({ threadId, parentId }) =>
   threadId &&
@@ -21,6 +20,9 @@ const openDay: DestinationBuilder = ({ shiftDate, membershipId }) =>
 
 const openContract: DestinationBuilder = ({ contractId }) =>
   contractId && { name: "Contract", params: { contractId } };
+
+const openDocument: DestinationBuilder = ({ documentTypeId }) =>
+  documentTypeId && { name: "Document", params: { typeId: documentTypeId } };
 
 const openMonth: DestinationBuilder = ({ month, membershipId }) =>
   month && membershipId && { name: "MemberRecords", params: { month, membershipId } };
@@ -38,10 +40,10 @@ const BUILDER_BY_TYPE: Record<NotificationType | LocalNotificationType, Destinat
   contract_proposal: openContract,
   contract_signed: openContract,
   contract_withdrawn: openContract,
-  document_expiring: openFiles,
-  document_expires_today: openFiles,
-  document_expired: openFiles,
-  document_resubmission_requested: openFiles,
+  document_expiring: openDocument,
+  document_expires_today: openDocument,
+  document_expired: openDocument,
+  document_resubmission_requested: openDocument,
   month_closed: openMonth,
   month_reopened: openMonth,
   inquiry_answered: () => ({ name: "Support" }),
