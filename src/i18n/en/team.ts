@@ -18,7 +18,6 @@ export const team = {
     rosterRow: "{{name}}, {{detail}}, {{status}}",
     yourTime: "Your time",
     yourRecords: "Your records",
-    yourFiles: "Your files",
     attention: "Needs attention · {{count}}",
     flaggedShift: "Shift over 16 hours · {{date}}",
     conflict: {

@@ -27,6 +27,7 @@ beforeEach(() => {
   mockMembers([OWN_MEMBER, createMember()]);
   mockRoster({ members: [workingMember] });
   mockApi("GET /contracts/summary", NO_CONTRACTS);
+  mockApi("GET /document-types", { items: [{ id: "type-1" }], nextCursor: null });
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -137,7 +138,7 @@ describe("new workplace", () => {
     mockMembers([OWN_MEMBER, createMember({ hourlyRate: null })]);
     await renderHome();
 
-    expect(await screen.findByText(/^1 of \d done$/)).toBeOnTheScreen();
+    expect(await screen.findByText("2 of 4 done")).toBeOnTheScreen();
   });
 
   it("hides the checklist once every step is done", async () => {

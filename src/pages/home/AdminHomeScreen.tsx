@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { Screen, TileRow } from "../../components";
 import { AdminContractsTile } from "../contracts/AdminContractsTile";
 import { CorrectionsTile } from "../corrections/CorrectionsTile";
+import { AdminDocumentsTile } from "../documents/AdminDocumentsTile";
 import { InviteCard } from "../team/InviteCard";
 import { useColleagues } from "../team/queries";
 import { AttentionSection } from "./admin/AttentionSection";
@@ -31,6 +32,7 @@ export function AdminHomeScreen(): ReactNode {
       <SetupChecklist />
       <TileRow>
         <CorrectionsTile />
+        <AdminDocumentsTile />
         <AdminContractsTile />
       </TileRow>
       <WorkingSection />

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { MenuRow, RowGroup, SectionTitle } from "../../../components";
 import { useMembership } from "../../../services/session/AccountProvider";
+import { OwnFilesRow } from "../../files/OwnFilesRow";
 import { OwnClockCard } from "../clock/OwnClockCard";
 
 export function OwnTimeSection(): ReactNode {
@@ -21,6 +22,7 @@ export function OwnTimeSection(): ReactNode {
           label={t("team.home.yourRecords")}
           onPress={() => navigation.navigate("MemberRecords", { membershipId })}
         />
+        <OwnFilesRow />
       </RowGroup>
     </>
   );

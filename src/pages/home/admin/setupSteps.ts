@@ -3,6 +3,7 @@ import { Edit2, Moneys, UserAdd, type Icon } from "iconsax-react-nativejs";
 import { useTranslation } from "react-i18next";
 
 import { useContractSummary } from "../../contracts/queries";
+import { useDocumentRulesStep } from "../../documents/rules/useDocumentRulesStep";
 import { useColleagues } from "../../team/queries";
 
 export interface SetupStep {
@@ -53,5 +54,5 @@ function useContractStep(): SetupStep {
 }
 
 export function useSetupSteps(): SetupStep[] {
-  return [useInviteStep(), useRatesStep(), useContractStep()];
+  return [useInviteStep(), useRatesStep(), useDocumentRulesStep(), useContractStep()];
 }

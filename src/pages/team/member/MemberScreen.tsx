@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { invalidateTags } from "../../../api/queryClient";
 import { Header, MenuRow, QueryState, RowGroup, Screen, SkeletonCards } from "../../../components";
 import { MemberContractsRow } from "../../contracts/MemberContractsRow";
+import { MemberDocumentsRow } from "../../documents/MemberDocumentsRow";
 import { RecentHistory } from "../history/RecentHistory";
 import { useMemberQuery } from "../queries";
 import { RateCard } from "../rates/RateCard";
@@ -42,6 +43,7 @@ export function MemberScreen({ route }: StaticScreenProps<{ membershipId: string
                 onPress={() => navigation.navigate("MemberRecords", { membershipId })}
               />
               <MemberContractsRow membershipId={membershipId} />
+              <MemberDocumentsRow membershipId={membershipId} />
             </RowGroup>
             <RateCard member={member} />
             <RecentHistory membershipId={membershipId} />
