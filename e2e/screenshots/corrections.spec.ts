@@ -36,7 +36,7 @@ test("the form", async ({ accounts, openApp }) => {
   await openDay(page, "March 17");
   await getExactButton(page, "Request correction").click();
   await pickDateTime(getPickerField(page, "End time"), "16:15");
-  await expect(page.getByText("Duration").locator("..")).toContainText("3h1");
+  await expect(page.getByText("3h14m")).toBeVisible();
   await capture(page, "corrections/form", MAIN_SCREEN);
 
   await pickDateTime(getPickerField(page, "Start time"), "12:00");
@@ -154,7 +154,7 @@ test("a forgotten shift, filed by the admin", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("dana"));
   await page.getByRole("button", { name: /Tom Novak.*Needs correction/ }).click();
   await pickDateTime(getPickerField(page, "End time"), "22:00");
-  await expect(page.getByText("Duration").locator("..")).toContainText(/\dh\d\dm/);
+  await expect(page.getByLabel(/^[56] hours/)).toBeVisible();
   await capture(page, "corrections/form-open-shift");
 
   await sendRequest(page, "Tom left at closing time.");
