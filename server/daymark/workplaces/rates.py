@@ -42,26 +42,6 @@ async def list_rates(context: Context, membership: Membership) -> list[HourlyRat
     return (await load_rates(context, [membership.id]))[membership.id]
 
 
-async def preserve_closed_months(context: Context, subject: Membership) -> None:
-    """Store the rate that priced the member's closed months, if it is only implied.
-
-    The first rate also covers earlier days, so replacing, preceding or removing it would
-    reprice a month that was closed before its effective date.
-    """
-    first_open_day = await get_first_open_day(context, subject.workplace_id)
-    join_date = subject.workplace.get_local_date(subject.joined_at)
-    rates = await list_rates(context, subject)
-    if rates and join_date < first_open_day <= rates[0].effective_date:
-        context.session.add(
-            HourlyRate(
-                membership_id=subject.id,
-                effective_date=join_date,
-                hourly_rate=rates[0].hourly_rate,
-                source=RateSource.ADMIN,
-            )
-        )
-
-
 def publish_rate_change(context: Context, subject: Membership) -> None:
     context.publish_change(list_member_rooms(subject), "me", "memberships", "attendance", "payroll")
 
@@ -80,7 +60,6 @@ async def set_rate(
     first_open_day = await get_first_open_day(context, subject.workplace_id)
     if effective_date < first_open_day:
         raise MonthClosedError(first_open_day - timedelta(days=1), field="effectiveDate")
-    await preserve_closed_months(context, subject)
     previous_rate = get_rate_on(await list_rates(context, subject), effective_date)
     await context.session.merge(
         HourlyRate(
@@ -110,7 +89,6 @@ async def remove_rate(
     source: RateSource,
 ) -> None:
     """Remove a rate that has not taken effect yet. `source` is the cause of the removal."""
-    await preserve_closed_months(context, subject)
     await context.session.delete(rate)
     record_audit_entry(
         context,

@@ -1,4 +1,4 @@
-"""Demo data: a café with two months of history that ends now."""
+"""Demo data: a café with three months of history that ends now."""
 
 from datetime import datetime
 
@@ -16,6 +16,7 @@ from dev.demo.corrections import load_corrections
 from dev.demo.documents import load_documents
 from dev.demo.food import load_food
 from dev.demo.notifications import mark_old_notifications_read
+from dev.demo.payroll import load_payroll
 from dev.demo.support import load_support
 from dev.demo.workplaces import load_workplaces
 from dev.fakes import FakeClock, FakeEmailSender, FakePushSender
@@ -27,6 +28,7 @@ FEATURE_LOADERS = [
     load_contracts,
     load_documents,
     load_food,
+    load_payroll,
     load_support,
     mark_old_notifications_read,
 ]

@@ -1,4 +1,4 @@
-"""Two months of shifts from a weekly schedule, with a few minutes of variation in each tap."""
+"""Three months of shifts from a weekly schedule, with a few minutes of variation in each tap."""
 
 from collections.abc import Iterator
 from datetime import datetime, timedelta
@@ -9,7 +9,7 @@ from daymark.core.context import Context
 from dev.demo.shifts import build_tapped_shift
 from dev.demo.workplaces import Demo
 
-HISTORY_DAYS = 62
+HISTORY_DAYS = 92
 OFFLINE_SHIFT_DAYS_AGO = 7
 OFFLINE_SYNC_DELAY = timedelta(minutes=13)
 FORGOTTEN_SHIFT_DURATION = timedelta(hours=20, minutes=30)
