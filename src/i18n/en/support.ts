@@ -6,7 +6,7 @@ export const support = {
     title: "How can we help?",
     message: "Ask about your account or report a problem. For wrong hours, request a correction.",
   },
-  categories: { bug: "A problem", account: "My account", other: "Something else" },
+  categories: { bug: "A problem", account: "My account", other: "Other" },
   statuses: { open: "Waiting", answered: "Answered" },
   answeredOn: "Daymark support · {{date}}",
   form: {

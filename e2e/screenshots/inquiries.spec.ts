@@ -1,0 +1,25 @@
+import { capture, expect, test } from "../support";
+import { getButton, openSettingsRow } from "../support/forms";
+
+test("support", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("mina"));
+  await openSettingsRow(page, /^Contact support/);
+  await getButton(page, "Write to support").click();
+  await getButton(page, "Send").click();
+  await expect(page.getByText("Write a few words so we can help.")).toBeVisible();
+  await capture(page, "support/form-invalid");
+
+  await page.getByLabel("Your message").fill("The camera stays black when I add a document page.");
+  await capture(page, "support/form");
+
+  await getButton(page, "Send").click();
+  await expect(page.getByText("Waiting", { exact: true })).toBeVisible();
+  await capture(page, "support/list");
+});
+
+test("support without inquiries", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("dana"));
+  await openSettingsRow(page, /^Contact support/);
+  await expect(page.getByText("How can we help?")).toBeVisible();
+  await capture(page, "support/empty");
+});
