@@ -91,6 +91,23 @@ test("a withdrawn contract with long text", async ({ accounts, openApp }) => {
   await capture(page, "contracts/withdrawn");
 });
 
+test("a worker's contracts", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("mina"));
+  await page.getByRole("tab", { name: /^Files/ }).click();
+  await page.getByRole("tab", { name: /^Contracts/ }).click();
+  await expect(getButton(page, /Contract v2/)).toBeVisible();
+  await capture(page, "contracts/worker-list", FULL_CHECK);
+});
+
+test("a member's contracts", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("dana"));
+  await page.getByRole("tab", { name: /^Workers/ }).click();
+  await getButton(page, /Mina Kim/).click();
+  await getButton(page, /^Contracts/).click();
+  await expect(getButton(page, "New version")).toBeVisible();
+  await capture(page, "contracts/member-list");
+});
+
 test("proposing and signing", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("mina"));
   await openContractToSign(page);
