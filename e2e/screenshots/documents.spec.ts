@@ -1,0 +1,134 @@
+import { capture, expect, setOffline, test } from "../support";
+import {
+  addDocumentType,
+  addPages,
+  failUpload,
+  openDocumentOverview,
+  openFilesTab,
+} from "../support/documents";
+import { getButton } from "../support/forms";
+
+const FULL_CHECK = { hasVariants: true, hasAxeScan: true };
+
+test("a worker's files", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("mina"));
+  await openFilesTab(page);
+  await expect(page.getByText("2 of 4 on file")).toBeVisible();
+  await capture(page, "documents/files", FULL_CHECK);
+
+  await getButton(page, /Work permit/).click();
+  await expect(page.getByText("Earlier submissions")).toBeVisible();
+  await capture(page, "documents/expiring", FULL_CHECK);
+  await getButton(page, "Page 1").click();
+  await capture(page, "documents/viewer");
+  await getButton(page, "Close").click();
+  await getButton(page, "Change expiry date").click();
+  await capture(page, "documents/change-expiry");
+  await getButton(page, "Cancel").click();
+  await getButton(page, "Back").click();
+
+  await page.getByRole("tab", { name: /^Contracts/ }).click();
+  await expect(getButton(page, /To sign/)).toBeVisible();
+  await capture(page, "documents/files-contracts");
+  await page.getByRole("tab", { name: /^Documents/ }).click();
+  await setOffline(page, true);
+  await capture(page, "documents/files-offline");
+});
+
+test("an upload", async ({ accounts, openApp }) => {
+  const admin = await accounts.createAdmin();
+  await addDocumentType(admin, { name: "Food handler card", renewalDays: 365 });
+  const page = await openApp(await accounts.createWorker(admin), { isCameraDenied: true });
+  await openFilesTab(page);
+  await getButton(page, /Missing/).click();
+  await capture(page, "documents/add-empty", FULL_CHECK);
+  await getButton(page, "Add a photo").click();
+  await getButton(page, "Take a photo").click();
+  await expect(getButton(page, "Take a photo")).toBeHidden();
+  await capture(page, "documents/camera-denied");
+  await getButton(page, "Close").click();
+
+  await addPages(page, "Front", "Back", "Annex");
+  await expect(page.getByText("3 of 5 pages")).toBeVisible();
+  await capture(page, "documents/add-pages");
+  await failUpload(page, 2);
+  await getButton(page, "Upload").click();
+  await expect(page.getByText("1 page wasn’t sent")).toBeVisible();
+  await capture(page, "documents/add-failed", FULL_CHECK);
+  await page.route("**/media", () => {});
+  await getButton(page, "Retry").click();
+  await capture(page, "documents/add-uploading");
+});
+
+test("the workplace's documents", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("dana"));
+  await openDocumentOverview(page);
+  await expect(getButton(page, /Tom Novak.*Resubmit/)).toBeVisible();
+  await capture(page, "documents/overview", FULL_CHECK);
+  await getButton(page, /^Food handler card/).click();
+  await capture(page, "documents/type-members");
+  await getButton(page, /Mina Kim.*Expired/).click();
+  await expect(getButton(page, "Ask to resubmit")).toBeVisible();
+  await capture(page, "documents/admin-expired", FULL_CHECK);
+  await getButton(page, "Ask to resubmit").click();
+  await getButton(page, "Send request").click();
+  await capture(page, "documents/resubmission");
+  await getButton(page, "Cancel").click();
+  await getButton(page, "Back").click();
+  await getButton(page, /Tom Novak.*Missing/).click();
+  await expect(page.getByText("Nothing uploaded yet")).toBeVisible();
+  await capture(page, "documents/admin-missing");
+  await getButton(page, "Back").click();
+  await getButton(page, "Back").click();
+
+  await page.getByRole("tab", { name: "By person" }).click();
+  await capture(page, "documents/overview-by-person");
+  await getButton(page, /Tom Novak/).click();
+  await expect(page.getByText("Needs attention")).toBeVisible();
+  await capture(page, "documents/member");
+  await getButton(page, "Back").click();
+
+  await getButton(page, "Document rules").click();
+  await expect(page.getByText("4 required documents")).toBeVisible();
+  await capture(page, "documents/rules");
+  await getButton(page, /^Food handler card/).click();
+  await capture(page, "documents/rule", FULL_CHECK);
+});
+
+test("a workplace without rules", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.createAdmin());
+  await openDocumentOverview(page);
+  await expect(getButton(page, "Set up document rules")).toBeVisible();
+  await capture(page, "documents/overview-empty");
+  await getButton(page, "Set up document rules").click();
+  await expect(page.getByText("Suggestions")).toBeVisible();
+  await capture(page, "documents/rules-empty");
+});
+
+test("a former member's files", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("leo"));
+  await openFilesTab(page);
+  await expect(getButton(page, /Photo ID/)).toBeVisible();
+  await capture(page, "documents/files-former", FULL_CHECK);
+});
+
+test("files that are loading, failed and empty", async ({ accounts, openApp }) => {
+  const requirementsUrl = "**/document-requirements?*";
+  const worker = await accounts.createWorker(await accounts.createAdmin());
+  const page = await openApp(worker, {
+    beforeLaunch: (newPage) => newPage.route(requirementsUrl, () => {}),
+  });
+  await openFilesTab(page);
+  await capture(page, "documents/files-loading");
+
+  await page.route(requirementsUrl, (route) => route.abort());
+  await page.reload();
+  await openFilesTab(page);
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await capture(page, "documents/files-error");
+
+  await page.unroute(requirementsUrl);
+  await getButton(page, "Retry").click();
+  await expect(page.getByText("No documents needed")).toBeVisible();
+  await capture(page, "documents/files-empty");
+});
