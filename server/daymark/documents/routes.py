@@ -79,7 +79,7 @@ async def correct_document_expiry(
     return build_document_response(context, access.document)
 
 
-@router.put("/documents/{documentId}/resubmission")
+@router.put("/documents/{documentId}/resubmission", dependencies=[UNLOCKED_ACCOUNT])
 async def request_document_resubmission(
     body: ResubmissionRequest, context: RequestContext, access: PathDocument
 ) -> DocumentResponse:
