@@ -8,6 +8,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from daymark.core.errors import ApiError, CoreErrorCode, InvalidInputError, ServiceUnavailableError
+from daymark.core.middleware import build_default_headers
 
 logger = logging.getLogger(__name__)
 
@@ -33,7 +34,9 @@ async def handle_error(request: Request, error: Exception) -> JSONResponse:
         body = ApiError(code, error.detail).body
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
     api_error = convert_to_api_error(error)
-    return JSONResponse(api_error.body.model_dump(), api_error.status_code, api_error.headers)
+    # Starlette sends the response to an unhandled exception from outside RequestMiddleware.
+    headers = build_default_headers() | api_error.headers
+    return JSONResponse(api_error.body.model_dump(), api_error.status_code, headers)
 
 
 def install_error_handlers(app: FastAPI) -> None:

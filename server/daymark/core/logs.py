@@ -30,6 +30,7 @@ def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(level=logging.WARNING, handlers=[handler])
+    logging.captureWarnings(True)
     logging.getLogger("daymark").setLevel(logging.INFO)
     # uvicorn's own handlers print plain text, and RequestMiddleware replaces its access log.
     logging.getLogger("uvicorn").handlers = [handler]

@@ -10,6 +10,14 @@ from daymark.core.logs import request_id
 logger = logging.getLogger(__name__)
 
 
+def build_default_headers() -> dict[str, str]:
+    return {
+        "X-Request-ID": request_id.get() or "",
+        "X-Content-Type-Options": "nosniff",
+        "Cache-Control": "no-store",
+    }
+
+
 class RequestMiddleware:
     """Gives each HTTP request an id and a log line, and its response safe default headers."""
 
@@ -20,8 +28,7 @@ class RequestMiddleware:
         if scope["type"] != "http":
             await self._app(scope, receive, send)
             return
-        current_id = uuid4().hex
-        request_id.set(current_id)
+        request_id.set(uuid4().hex)
         status = 500
         start = time.perf_counter()
 
@@ -30,9 +37,8 @@ class RequestMiddleware:
             if message["type"] == "http.response.start":
                 status = message["status"]
                 headers = MutableHeaders(scope=message)
-                headers["X-Request-ID"] = current_id
-                headers["X-Content-Type-Options"] = "nosniff"
-                headers.setdefault("Cache-Control", "no-store")
+                for name, value in build_default_headers().items():
+                    headers.setdefault(name, value)
             await send(message)
 
         try:

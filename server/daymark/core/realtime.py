@@ -1,10 +1,12 @@
 """The Socket.IO server, behind a publish-and-disconnect interface."""
 
+import logging
 from collections.abc import Sequence
 from uuid import UUID
 
 import socketio
 
+from daymark.core.redis_manager import ResyncingRedisManager
 from daymark.core.schemas import Schema, SocketPayload
 
 MAX_SOCKET_FRAME_BYTES = 64 * 1024
@@ -32,20 +34,23 @@ class DisconnectingManager(socketio.AsyncManager):  # type: ignore[misc]  # sock
             await self.server.disconnect(socket_id, namespace, ignore_queue=True)
 
 
-class DisconnectingRedisManager(socketio.AsyncRedisManager, DisconnectingManager):  # type: ignore[misc]  # socketio is untyped
+class DisconnectingRedisManager(ResyncingRedisManager, DisconnectingManager):
     """The Redis manager relays close_room to every process, where the second base handles it."""
 
 
 class Realtime:
     def __init__(self, redis_url: str | None) -> None:
-        manager = DisconnectingRedisManager(redis_url) if redis_url else DisconnectingManager()
+        self._redis_manager = DisconnectingRedisManager(redis_url) if redis_url else None
         self.server = socketio.AsyncServer(
             async_mode="asgi",
-            client_manager=manager,
+            client_manager=self._redis_manager or DisconnectingManager(),
             transports=["websocket"],
             max_http_buffer_size=MAX_SOCKET_FRAME_BYTES,
             # The handshake carries a token and no cookie, so the origin grants nothing.
             cors_allowed_origins="*",
+            # By default both libraries add a plain-text handler, which prints exception messages.
+            logger=logging.getLogger("socketio"),
+            engineio_logger=logging.getLogger("engineio"),
         )
 
     async def publish(self, rooms: Sequence[str], event: str, payload: Schema) -> None:
@@ -55,3 +60,8 @@ class Realtime:
 
     async def disconnect(self, room: str) -> None:
         await self.server.close_room(room)
+
+    async def flush(self) -> None:
+        """Send the events that are still queued for other processes."""
+        if self._redis_manager:
+            await self._redis_manager.flush()

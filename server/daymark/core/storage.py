@@ -10,6 +10,8 @@ from daymark.core.errors import ServiceUnavailableError
 
 logger = logging.getLogger(__name__)
 
+S3_REQUEST_TIMEOUT = timedelta(seconds=15)
+
 
 @contextmanager
 def convert_storage_errors() -> Iterator[None]:
@@ -29,7 +31,9 @@ class ObjectMediaStorage:
         else:
             # The default retries last three minutes, far past the app's timeout.
             self._store = from_url(
-                url, retry_config={"max_retries": 2, "retry_timeout": timedelta(seconds=4)}
+                url,
+                client_options={"timeout": S3_REQUEST_TIMEOUT},
+                retry_config={"max_retries": 2, "retry_timeout": timedelta(seconds=4)},
             )
 
     async def put(self, path: str, content: bytes) -> None:

@@ -1,10 +1,13 @@
 import io
 import json
 import logging
+from unittest.mock import Mock
 
 import pytest
+from httpx import ASGITransport
 
 from daymark.core.logs import JsonFormatter
+from tests.helpers.clients import Client, get_error
 
 
 @pytest.fixture
@@ -39,3 +42,16 @@ def test_exception_is_logged_without_its_message(log_stream):
 
 async def test_response_is_not_cacheable_by_default(worker_client):
     assert (await worker_client.get("/me")).headers["Cache-Control"] == "no-store"
+
+
+async def test_unhandled_exception_responds_with_its_request_id(
+    app, runtime, log_stream, monkeypatch
+):
+    monkeypatch.setattr(runtime, "session_factory", Mock(side_effect=RuntimeError))
+    transport = ASGITransport(app, raise_app_exceptions=False)
+
+    response = await Client(transport=transport, base_url="http://localhost").get("/health")
+
+    entry = json.loads(log_stream.getvalue().splitlines()[-1])
+    assert get_error(response) == (500, "internal_error")
+    assert entry["requestId"] == response.headers["X-Request-ID"]
