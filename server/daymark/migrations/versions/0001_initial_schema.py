@@ -982,6 +982,30 @@ def upgrade() -> None:
         postgresql_where=sa.text("emailed_at IS NULL"),
     )
     op.create_table(
+        "member_exports",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("purge_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("media_key", sa.Uuid(), nullable=True),
+        sa.Column("last_audit_entry_id", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["media_key"], ["media_files.key"], name=op.f("fk_member_exports_media_key")
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_member_exports_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("membership_id", name=op.f("pk_member_exports")),
+    )
+    op.create_index(
+        op.f("ix_member_exports_media_key"), "member_exports", ["media_key"], unique=False
+    )
+    op.create_index(
+        op.f("ix_member_exports_purge_at"), "member_exports", ["purge_at"], unique=False
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -1108,6 +1132,9 @@ def downgrade() -> None:
         postgresql_where=sa.text("parent_id IS NOT NULL"),
     )
     op.drop_table("messages")
+    op.drop_index(op.f("ix_member_exports_purge_at"), table_name="member_exports")
+    op.drop_index(op.f("ix_member_exports_media_key"), table_name="member_exports")
+    op.drop_table("member_exports")
     op.drop_index(
         "ix_document_reminders_unemailed",
         table_name="document_reminders",

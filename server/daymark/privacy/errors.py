@@ -1,0 +1,7 @@
+from enum import auto
+
+from daymark.core.errors import ErrorCode
+
+
+class PrivacyErrorCode(ErrorCode):
+    DELETION_BLOCKED = auto()
