@@ -13,8 +13,12 @@ from daymark.core.i18n import Language, parse_accept_language
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
+def get_token(credentials: HTTPAuthorizationCredentials | None) -> str:
+    return credentials.credentials if credentials else ""
+
+
 async def get_current_session(context: RequestContext, credentials: Credentials) -> AuthSession:
-    return await authenticate_token(context, credentials.credentials if credentials else "")
+    return await authenticate_token(context, get_token(credentials))
 
 
 CurrentSession = Annotated[AuthSession, Depends(get_current_session)]

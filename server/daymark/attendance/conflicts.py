@@ -1,14 +1,12 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import select
 
 from daymark.accounts.models import User
 from daymark.attendance.changes import publish_attendance_change
 from daymark.attendance.models import RejectedTap
 from daymark.attendance.queries import IS_CONFLICT
-from daymark.attendance.responses import build_conflict_response
-from daymark.attendance.schemas import TapConflictResponse
 from daymark.core.context import Context
 from daymark.core.errors import NotFoundError
 from daymark.notifications.contents import MemberTapConflict, OwnTapConflict
@@ -22,17 +20,6 @@ async def notify_of_conflict(context: Context, member: Membership, day: date) ->
     other_admins = [admin for admin in admins if admin.id != member.id]
     await notify(context, [member], OwnTapConflict(membership_id=member.id, shift_date=day))
     await notify(context, other_admins, MemberTapConflict(membership_id=member.id, shift_date=day))
-
-
-async def list_conflicts(
-    context: Context, member: Membership, condition: ColumnElement[bool]
-) -> list[TapConflictResponse]:
-    conflicts = await context.session.scalars(
-        select(RejectedTap)
-        .where(RejectedTap.membership_id == member.id, IS_CONFLICT, condition)
-        .order_by(RejectedTap.effective_time)
-    )
-    return [build_conflict_response(conflict, member.workplace) for conflict in conflicts]
 
 
 async def get_conflict(

@@ -1,8 +1,8 @@
 """SQL fragments. The lateral subqueries correlate with `Membership` in the enclosing query."""
 
-from datetime import date
+from datetime import date, datetime
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 from sqlalchemy.orm import QueryableAttribute, aliased
 
 from daymark.attendance.models import AttendanceEvent, EventSource, RejectedTap, Shift
@@ -15,6 +15,12 @@ IS_OPEN_OR_FLAGGED = or_(Shift.ended_at.is_(None), Shift.is_flagged)
 
 IS_CONFLICT = RejectedTap.conflict_reason.is_not(None)
 IS_UNRESOLVED_CONFLICT = and_(IS_CONFLICT, RejectedTap.resolved_at.is_(None))
+
+MEMBER_CONFLICTS_QUERY = (
+    select(RejectedTap)
+    .where(RejectedTap.membership_id == bindparam("membership_id"), IS_CONFLICT)
+    .order_by(RejectedTap.effective_time)
+)
 
 LatestShift = aliased(
     Shift,
@@ -40,11 +46,15 @@ LastTap = aliased(
 )
 
 
+def get_month_range(workplace: Workplace, first_day: date) -> tuple[datetime, datetime]:
+    """Return the half-open UTC interval of the workplace's month that starts on `first_day`."""
+    next_first_day = get_next_month_start(first_day)
+    return get_day_start(first_day, workplace.zone), get_day_start(next_first_day, workplace.zone)
+
+
 def build_month_filter(
     instant: QueryableAttribute[object], workplace: Workplace, first_day: date
 ) -> ColumnElement[bool]:
     """Match an `instant` inside the workplace's month that starts on `first_day`."""
-    return and_(
-        instant >= get_day_start(first_day, workplace.zone),
-        instant < get_day_start(get_next_month_start(first_day), workplace.zone),
-    )
+    start, end = get_month_range(workplace, first_day)
+    return and_(instant >= start, instant < end)

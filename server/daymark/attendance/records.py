@@ -1,14 +1,17 @@
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
-from daymark.attendance.conflicts import list_conflicts
 from daymark.attendance.models import RejectedTap, Shift
 from daymark.attendance.pay import calculate_estimated_pay, sum_minutes_by_day
-from daymark.attendance.queries import build_month_filter
-from daymark.attendance.responses import build_event_response, build_shift_response
+from daymark.attendance.queries import MEMBER_CONFLICTS_QUERY, get_month_range
+from daymark.attendance.responses import (
+    build_conflict_response,
+    build_event_response,
+    build_shift_response,
+)
 from daymark.attendance.schemas import (
     DailyTotalResponse,
     MonthRecordsResponse,
@@ -20,12 +23,29 @@ from daymark.workplaces.closed_months import find_closed_month
 from daymark.workplaces.models import HourlyRate, Membership, Workplace
 from daymark.workplaces.rates import get_rate_on, list_rates
 
+MONTH_SHIFTS_QUERY = (
+    select(Shift)
+    .where(
+        Shift.membership_id == bindparam("membership_id"),
+        Shift.started_at >= bindparam("start"),
+        Shift.started_at < bindparam("end"),
+    )
+    .options(joinedload(Shift.events))
+    .order_by(Shift.started_at)
+)
+MONTH_CONFLICTS_QUERY = MEMBER_CONFLICTS_QUERY.where(
+    RejectedTap.effective_time >= bindparam("start"), RejectedTap.effective_time < bindparam("end")
+)
+
 
 async def get_month_records(
     context: Context, member: Membership, first_day: date
 ) -> MonthRecordsResponse:
     workplace = member.workplace
-    shifts = await list_month_shifts(context, member, first_day)
+    start, end = get_month_range(workplace, first_day)
+    parameters = {"membership_id": member.id, "start": start, "end": end}
+    shifts = (await context.session.scalars(MONTH_SHIFTS_QUERY, parameters)).unique().all()
+    conflicts = await context.session.scalars(MONTH_CONFLICTS_QUERY, parameters)
     rates = await list_rates(context, member)
     minutes_by_day = sum_minutes_by_day(shifts, workplace)
     last_day = get_next_month_start(first_day) - timedelta(days=1)
@@ -51,25 +71,8 @@ async def get_month_records(
         includes_flagged_shifts=any(
             shift.ended_at and shift.needs_correction(context.now) for shift in shifts
         ),
-        conflicts=await list_conflicts(
-            context, member, build_month_filter(RejectedTap.effective_time, workplace, first_day)
-        ),
+        conflicts=[build_conflict_response(conflict, workplace) for conflict in conflicts],
     )
-
-
-async def list_month_shifts(
-    context: Context, member: Membership, first_day: date
-) -> Sequence[Shift]:
-    shifts = await context.session.scalars(
-        select(Shift)
-        .where(
-            Shift.membership_id == member.id,
-            build_month_filter(Shift.started_at, member.workplace, first_day),
-        )
-        .options(joinedload(Shift.events))
-        .order_by(Shift.started_at)
-    )
-    return shifts.unique().all()
 
 
 def build_shift_detail(

@@ -15,20 +15,17 @@ from daymark.attendance.schemas import (
 from daymark.core.context import RequestContext
 from daymark.core.dates import parse_month
 from daymark.core.schemas import Month
-from daymark.workplaces.dependencies import Admin, CurrentMember, QueriedMember, WorkplaceIdQuery
+from daymark.workplaces.dependencies import Admin, CurrentMember, LockedCaller, QueriedMember
 
 router = APIRouter(tags=["attendance"])
 
 
 @router.post("/attendance/tap")
 async def record_tap(
-    body: TapRequest,
-    context: RequestContext,
-    user: CurrentUser,
-    workplace_id: WorkplaceIdQuery = None,
+    body: TapRequest, context: RequestContext, caller: LockedCaller
 ) -> TapResponse:
     """Start or end the caller's shift. A repeated `idempotencyKey` gets its first outcome."""
-    return await taps.record_tap(context, user, workplace_id, body)
+    return await taps.record_tap(context, caller.user, caller.get_membership(), body)
 
 
 @router.get("/attendance/status")

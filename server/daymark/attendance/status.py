@@ -2,17 +2,21 @@ from datetime import timedelta
 
 from sqlalchemy import and_, bindparam, or_, select, true
 
-from daymark.attendance.conflicts import list_conflicts
 from daymark.attendance.models import Shift
 from daymark.attendance.pay import sum_minutes_by_day
 from daymark.attendance.queries import (
     IS_OPEN_OR_FLAGGED,
     IS_UNRESOLVED_CONFLICT,
     IS_UNVOIDED,
+    MEMBER_CONFLICTS_QUERY,
     LastTap,
     LatestShift,
 )
-from daymark.attendance.responses import build_shift_response, localize_optional
+from daymark.attendance.responses import (
+    build_conflict_response,
+    build_shift_response,
+    localize_optional,
+)
 from daymark.attendance.schemas import AttendanceStatusResponse, LastTapResponse
 from daymark.core.context import Context
 from daymark.core.dates import get_day_start, get_utc_offset_minutes
@@ -35,6 +39,7 @@ STATUS_QUERY = (
     .where(Membership.id == bindparam("membership_id"))
     .order_by(Shift.started_at)
 )
+UNRESOLVED_CONFLICTS_QUERY = MEMBER_CONFLICTS_QUERY.where(IS_UNRESOLVED_CONFLICT)
 
 
 async def get_status(context: Context, member: Membership) -> AttendanceStatusResponse:
@@ -46,6 +51,9 @@ async def get_status(context: Context, member: Membership) -> AttendanceStatusRe
         {"membership_id": member.id, "week_starts_at": get_day_start(week_start, workplace.zone)},
     )
     rows = result.all()
+    conflicts = await context.session.scalars(
+        UNRESOLVED_CONFLICTS_QUERY, {"membership_id": member.id}
+    )
     last_tap, latest_shift, _ = rows[0]
     shifts = [shift for _, _, shift in rows if shift]
     minutes_by_day = sum_minutes_by_day(shifts, workplace)
@@ -75,5 +83,5 @@ async def get_status(context: Context, member: Membership) -> AttendanceStatusRe
             for shift in shifts
             if shift.needs_correction(now)
         ],
-        conflicts=await list_conflicts(context, member, IS_UNRESOLVED_CONFLICT),
+        conflicts=[build_conflict_response(conflict, workplace) for conflict in conflicts],
     )

@@ -1,4 +1,4 @@
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from sqlalchemy import and_, bindparam, exists, select, true
 
@@ -19,15 +19,15 @@ from daymark.attendance.responses import build_shift_response
 from daymark.attendance.schemas import TapRequest, TapResponse
 from daymark.attendance.tap_rules import MemberState, Tap, find_conflict_reason, is_double_tap
 from daymark.core.context import Context
-from daymark.workplaces.access import get_own_membership, require_active
+from daymark.workplaces.access import require_active
 from daymark.workplaces.models import ClosedMonth, Membership, Workplace
 
 # One round trip reads everything that a tap depends on. The statement is built once, because
 # building it takes longer than running it.
 TAP_STATE_QUERY = (
     select(
-        AttendanceEvent,
-        RejectedTap,
+        AttendanceEvent.id,
+        RejectedTap.id,
         LatestShift,
         LastTap.effective_time,
         exists().where(
@@ -57,10 +57,10 @@ TAP_STATE_QUERY = (
 
 
 async def record_tap(
-    context: Context, user: User, workplace_id: UUID | None, request: TapRequest
+    context: Context, user: User, member: Membership, request: TapRequest
 ) -> TapResponse:
+    """The caller holds the lock of `member`."""
     tap = Tap(request, server_time=context.now)
-    member = await get_own_membership(context, user, workplace_id, for_update=True)
     workplace = member.workplace
     result = await context.session.execute(
         TAP_STATE_QUERY,
@@ -70,12 +70,14 @@ async def record_tap(
             "first_day": workplace.get_local_date(tap.effective_time).replace(day=1),
         },
     )
-    known_event, known_rejection, latest_shift, last_tap_time, is_month_closed = result.one()
-    if known_event:
-        shift = await context.session.get_one(Shift, known_event.shift_id)
-        return build_recorded_response(context, workplace, known_event, shift)
-    if known_rejection:
-        return build_rejected_response(workplace, known_rejection)
+    event_id, rejected_tap_id, latest_shift, last_tap_time, is_month_closed = result.one()
+    if event_id:
+        event = await context.session.get_one(AttendanceEvent, event_id)
+        shift = await context.session.get_one(Shift, event.shift_id)
+        return build_recorded_response(context, workplace, event, shift)
+    if rejected_tap_id:
+        rejected_tap = await context.session.get_one(RejectedTap, rejected_tap_id)
+        return build_rejected_response(workplace, rejected_tap)
 
     await require_access_at_tap_time(tap, user, member)
     state = MemberState(

@@ -3,13 +3,17 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from daymark.accounts.models import User
 from daymark.core.context import Context
-from daymark.core.errors import ForbiddenError, NotFoundError, RuleViolationError
+from daymark.core.errors import ForbiddenError, NotFoundError
 from daymark.workplaces.errors import WorkplaceErrorCode
 from daymark.workplaces.models import Membership, Role
+
+MEMBERSHIP_QUERY = select(Membership).where(
+    Membership.user_id == bindparam("user_id"), Membership.workplace_id == bindparam("workplace_id")
+)
 
 
 @dataclass(frozen=True)
@@ -21,36 +25,8 @@ class MemberAccess:
 
 
 async def find_membership(context: Context, user: User, workplace_id: UUID) -> Membership | None:
-    return await context.session.scalar(
-        select(Membership).where(
-            Membership.user_id == user.id, Membership.workplace_id == workplace_id
-        )
-    )
-
-
-async def get_own_membership(
-    context: Context, user: User, workplace_id: UUID | None, *, for_update: bool = False
-) -> Membership:
-    """Return the user's membership, active or not. One membership needs no `workplace_id`.
-
-    `for_update` takes the lock of `lock_membership` in the same round trip.
-    """
-    query = select(Membership).where(Membership.user_id == user.id)
-    if workplace_id is not None:
-        query = query.where(Membership.workplace_id == workplace_id)
-    if for_update:
-        query = query.with_for_update(of=Membership, key_share=True)
-        query = query.execution_options(populate_existing=True)
-    memberships = (await context.session.scalars(query)).all()
-    if not memberships:
-        raise NotFoundError("workplace", workplace_id or f"of user {user.id}")
-    if len(memberships) > 1:
-        raise RuleViolationError(
-            WorkplaceErrorCode.WORKPLACE_REQUIRED,
-            f"workplaceId is required because the caller has {len(memberships)} memberships",
-            field="workplaceId",
-        )
-    return memberships[0]
+    parameters = {"user_id": user.id, "workplace_id": workplace_id}
+    return await context.session.scalar(MEMBERSHIP_QUERY, parameters)
 
 
 async def find_member_access(

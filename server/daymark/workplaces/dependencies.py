@@ -5,21 +5,33 @@ from uuid import UUID
 
 from fastapi import Depends, Path, Query
 
-from daymark.accounts.dependencies import CurrentUser
+from daymark.accounts.dependencies import Credentials, CurrentUser, get_token
 from daymark.core.context import RequestContext
 from daymark.core.errors import NotFoundError
 from daymark.workplaces import access
 from daymark.workplaces.access import MemberAccess
+from daymark.workplaces.callers import Caller, authenticate_caller
 from daymark.workplaces.models import Membership
 
 WorkplaceIdQuery = Annotated[UUID | None, Query(alias="workplaceId")]
 MembershipIdQuery = Annotated[UUID | None, Query(alias="membershipId")]
 
 
+async def get_locked_caller(
+    context: RequestContext, credentials: Credentials, workplace_id: WorkplaceIdQuery = None
+) -> Caller:
+    return await authenticate_caller(context, get_token(credentials), workplace_id, for_update=True)
+
+
+LockedCaller = Annotated[Caller, Depends(get_locked_caller)]
+"""The caller, whose membership is locked until the commit."""
+
+
 async def get_current_member(
-    context: RequestContext, user: CurrentUser, workplace_id: WorkplaceIdQuery = None
+    context: RequestContext, credentials: Credentials, workplace_id: WorkplaceIdQuery = None
 ) -> Membership:
-    return await access.get_own_membership(context, user, workplace_id)
+    caller = await authenticate_caller(context, get_token(credentials), workplace_id)
+    return caller.get_membership()
 
 
 CurrentMember = Annotated[Membership, Depends(get_current_member)]
@@ -44,14 +56,15 @@ Admin = Annotated[Membership, Depends(get_admin)]
 
 async def resolve_member_access(
     context: RequestContext,
-    user: CurrentUser,
+    credentials: Credentials,
     workplace_id: WorkplaceIdQuery = None,
     membership_id: MembershipIdQuery = None,
 ) -> MemberAccess:
+    caller = await authenticate_caller(context, get_token(credentials), workplace_id)
     if membership_id is None:
-        member = await access.get_own_membership(context, user, workplace_id)
+        member = caller.get_membership()
         return MemberAccess(caller=member, subject=member)
-    member_access = await access.get_member_access(context, user, membership_id)
+    member_access = await access.get_member_access(context, caller.user, membership_id)
     if workplace_id not in (None, member_access.subject.workplace_id):
         raise NotFoundError("membership", membership_id)
     return member_access

@@ -3,7 +3,7 @@ from collections.abc import Collection, Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
 from daymark.core.context import Context
 from daymark.core.errors import ConflictError, NotFoundError
@@ -13,6 +13,12 @@ from daymark.workplaces.errors import WorkplaceErrorCode
 from daymark.workplaces.locks import lock_membership
 from daymark.workplaces.models import AuditAction, HourlyRate, Membership, RateSource
 from daymark.workplaces.rooms import list_member_rooms
+
+RATES_QUERY = (
+    select(HourlyRate)
+    .where(HourlyRate.membership_id == any_(bindparam("membership_ids", type_=ARRAY(Uuid))))
+    .order_by(HourlyRate.effective_date)
+)
 
 
 def get_rate_on(rates: Sequence[HourlyRate], day: date) -> int | None:
@@ -27,11 +33,7 @@ async def load_rates(
     context: Context, membership_ids: Collection[UUID]
 ) -> defaultdict[UUID, list[HourlyRate]]:
     """Return each membership's rates, oldest first."""
-    rates = await context.session.scalars(
-        select(HourlyRate)
-        .where(HourlyRate.membership_id == any_(literal(list(membership_ids), ARRAY(Uuid))))
-        .order_by(HourlyRate.effective_date)
-    )
+    rates = await context.session.scalars(RATES_QUERY, {"membership_ids": list(membership_ids)})
     rates_by_membership = defaultdict(list)
     for rate in rates:
         rates_by_membership[rate.membership_id].append(rate)
