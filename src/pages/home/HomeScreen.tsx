@@ -8,6 +8,7 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 import { useClockQuery } from "../../services/taps/useClock";
 import { MessagesTile } from "../chat/MessagesTile";
 import { ContractTile } from "../contracts/ContractTile";
+import { DocumentsTile } from "../documents/DocumentsTile";
 import { ClockCard, ClockCardSkeleton } from "./clock/ClockCard";
 import { ClockNotices } from "./clock/ClockNotices";
 import { EstimateRow } from "./EstimateRow";
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactNode {
       </QueryState>
       <TileRow>
         <MessagesTile />
+        <DocumentsTile />
         <ContractTile />
       </TileRow>
       <EstimateRow />
