@@ -31,7 +31,6 @@ class UnsettledItemResponse(Schema):
     membership_id: UUID
     display_name: str
     date: dt.date = Field(description="For a missing rate, the day of the member's first shift.")
-    correction_id: UUID | None
 
 
 class PayrollSettingsResponse(Schema):

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator
 from datetime import date, datetime
-from uuid import UUID
 
 from sqlalchemy import select
 
@@ -29,7 +28,7 @@ async def list_unsettled_items(
     period = report.period
     corrections = await list_pending_corrections(context, period.workplace, period.first_day)
     items = [
-        build_item(UnsettledType.PENDING_CORRECTION, request.member, request.shift_date, request.id)
+        build_item(UnsettledType.PENDING_CORRECTION, request.member, request.shift_date)
         for request in corrections
     ]
     items += await list_conflict_items(context, period)
@@ -40,10 +39,7 @@ async def list_unsettled_items(
 
 
 def build_item(
-    item_type: UnsettledType,
-    member: Membership | MemberRow,
-    day: date,
-    correction_id: UUID | None = None,
+    item_type: UnsettledType, member: Membership | MemberRow, day: date
 ) -> UnsettledItemResponse:
     return UnsettledItemResponse(
         type=item_type,
@@ -51,7 +47,6 @@ def build_item(
         membership_id=member.id,
         display_name=member.display_name,
         date=day,
-        correction_id=correction_id,
     )
 
 

@@ -1,1 +1,3 @@
-export const payrollScreens = {};
+import { UnsettledScreen } from "./UnsettledScreen";
+
+export const payrollScreens = { PayrollReview: UnsettledScreen };

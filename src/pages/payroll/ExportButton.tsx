@@ -1,0 +1,65 @@
+import { useMutation } from "@tanstack/react-query";
+import { DocumentText, Export, Grid1 } from "iconsax-react-nativejs";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ExportFormat, PayrollResponse } from "../../api/generated/types.gen";
+import { ActionSheet, IconButton, showToast } from "../../components";
+import { useDevice } from "../../device";
+import { useMembership } from "../../services/session/AccountProvider";
+import { useSession } from "../../services/session/SessionProvider";
+import { formatMonth } from "../../utils";
+import { shortenForFileName } from "./shortenForFileName";
+
+const FORMATS = [
+  { format: "xlsx", icon: Grid1 },
+  { format: "csv", icon: DocumentText },
+] as const;
+
+export function ExportButton({ payroll }: { payroll: PayrollResponse }): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useDevice();
+  const { apiUrl, authHeaders } = useSession();
+  const { workplaceId, workplace } = useMembership();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { month, closedAt } = payroll;
+  const stem = t("payroll.export.fileName", { name: shortenForFileName(workplace.name), month });
+
+  const share = useMutation({
+    mutationFn: (format: ExportFormat) =>
+      sharing.shareRemoteFile({
+        url: `${apiUrl}/payroll/export?${new URLSearchParams({ workplaceId, month, format })}`,
+        headers: authHeaders,
+        fileName: `${stem}.${format}`,
+      }),
+    onError: () =>
+      showToast({
+        type: "error",
+        title: t("payroll.export.failed"),
+        message: t("payroll.export.failedHint"),
+      }),
+  });
+
+  return (
+    <>
+      <IconButton
+        icon={Export}
+        label={t("payroll.export.action")}
+        busy={share.isPending}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ActionSheet
+        visible={isSheetVisible}
+        title={t("payroll.export.title", { month: formatMonth(month) })}
+        message={t(closedAt ? "payroll.export.closed" : "payroll.export.open")}
+        actions={FORMATS.map(({ format, icon }) => ({
+          icon,
+          label: t(`payroll.export.${format}.label`),
+          description: t(`payroll.export.${format}.description`),
+          onPress: () => share.mutate(format),
+        }))}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
