@@ -19,10 +19,10 @@ function describeUnsettledItems({ unsettledItems, closedAt, ...payroll }: Payrol
     const typeCount = unsettledItems.filter((item) => item.type === type).length;
     return typeCount > 0 ? [i18n.t(`payroll.blockers.${type}`, { count: typeCount })] : [];
   });
-  if (third) return i18n.t("payroll.blockers.threeTypes", { first, second, third, month });
-  if (second) return i18n.t("payroll.blockers.twoTypes", { first, second, month });
-  if (first) return i18n.t("payroll.blockers.oneType", { first, month });
-  return i18n.t("payroll.notices.toCheck", { count, month });
+  if (!first) return i18n.t("payroll.notices.toCheck", { count, month });
+  if (!second) return i18n.t("payroll.blockers.oneType", { first, month });
+  if (!third) return i18n.t("payroll.blockers.twoTypes", { first, second, month });
+  return i18n.t("payroll.blockers.threeTypes", { first, second, third, month });
 }
 
 export function MonthNotices({ payroll }: { payroll: PayrollResponse }): ReactNode {

@@ -13,6 +13,7 @@ import { formatDate, getMonth } from "../../utils";
 import { listCorrectionNotices } from "../corrections/dayCorrections";
 import { useMonthCorrectionsQuery } from "../corrections/queries";
 import { RejectedTapBanners } from "../home/clock/RejectedTapBanners";
+import { StatementButton } from "../payroll/statement/StatementButton";
 import { CalendarGrid } from "./CalendarGrid";
 import { listDayNotices } from "./dayNotices";
 import { MonthSummary, MonthSummarySkeleton } from "./MonthSummary";
@@ -62,6 +63,7 @@ export function MonthRecords({ membershipId, initialMonth }: MonthRecordsProps):
         <Header
           title={title}
           status={records ? getStatusLine(records) : !isError && t("common.loading")}
+          trailing={records && <StatementButton membershipId={membershipId} month={month} />}
         />
       }
       onRefresh={() => Promise.all([refetch(), correctionsQuery.refetch()])}

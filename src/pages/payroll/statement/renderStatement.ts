@@ -54,7 +54,10 @@ function renderParties(
   return html`<dl>${fields}</dl>`;
 }
 
-function renderTotals({ member, settings }: StatementResponse, workplace: WorkplaceResponse): Markup {
+function renderTotals(
+  { member, settings }: StatementResponse,
+  workplace: WorkplaceResponse,
+): Markup {
   const { totalMinutes, estimatedPay } = member;
   const fields = [
     renderField(
@@ -87,7 +90,10 @@ function renderTotals({ member, settings }: StatementResponse, workplace: Workpl
 }
 
 /** Returns a self-contained HTML document. Every figure in it is the server's. */
-export function renderStatement(statement: StatementResponse, workplace: WorkplaceResponse): string {
+export function renderStatement(
+  statement: StatementResponse,
+  workplace: WorkplaceResponse,
+): string {
   const sections = [
     renderHeader(statement),
     renderParties(statement, workplace),
