@@ -67,7 +67,7 @@ test("long names and a missing rate", async ({ accounts, clock, openApp }) => {
 test("empty", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.createAdmin());
   await openPayrollTab(page);
-  await expect(page.getByText("No shifts in March")).toBeVisible();
+  await expect(page.getByText("No hours in March")).toBeVisible();
   await capture(page, "payroll/empty");
 });
 

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from daymark.accounts.dependencies import CurrentUser
+from daymark.accounts.dependencies import UNLOCKED_ACCOUNT, CurrentUser
 from daymark.core.context import RequestContext
 from daymark.core.dates import parse_month
 from daymark.core.schemas import Month
@@ -56,12 +56,12 @@ async def export_payroll(
     return Response(file.content, media_type=file.content_type, headers=headers)
 
 
-@router.post("/payroll/close", status_code=204)
+@router.post("/payroll/close", status_code=204, dependencies=[UNLOCKED_ACCOUNT])
 async def close_month(body: MonthRequest, context: RequestContext, admin: Admin) -> None:
     """Close an ended month that has no open shift, pending correction or missing rate."""
     await closing.close_month(context, admin, parse_month(body.month))
 
 
-@router.post("/payroll/reopen", status_code=204)
+@router.post("/payroll/reopen", status_code=204, dependencies=[UNLOCKED_ACCOUNT])
 async def reopen_month(body: MonthRequest, context: RequestContext, admin: Admin) -> None:
     await closing.reopen_month(context, admin, parse_month(body.month))

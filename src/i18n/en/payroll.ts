@@ -22,7 +22,7 @@ export const payroll = {
     rateNotSet: "Rate not set",
   },
   empty: {
-    title: "No shifts in {{month}}",
+    title: "No hours in {{month}}",
     message: "Hours and pay show up here as your team clocks in and out.",
     action: "Open Workers",
   },
@@ -57,7 +57,7 @@ export const payroll = {
     done: "{{month}} is closed",
   },
   reopen: {
-    closedOn: "Closed on {{date}}. These totals are final.",
+    closedOn: "Closed on {{date}}. Totals are final.",
     action: "Reopen",
     title: "Reopen {{month}}?",
     message:
@@ -86,8 +86,8 @@ export const payroll = {
   export: {
     action: "Export",
     title: "Export {{month}}",
-    open: "This month is open, so its figures can still change.",
-    closed: "This month is closed, so its figures are final.",
+    open: "Still open, so the figures can change.",
+    closed: "Closed, so the figures are final.",
     xlsx: { label: "Excel workbook", description: "The summary, and every shift with its rate" },
     csv: { label: "CSV file", description: "One row per person, for payroll software" },
     fileName: "{{name}} payroll {{month}}",

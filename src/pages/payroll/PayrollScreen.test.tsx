@@ -70,7 +70,7 @@ describe("summary", () => {
   it("explains a month without shifts", async () => {
     await renderPayroll({ totalMinutes: 0 });
 
-    expect(screen.getByText("No shifts in December")).toBeOnTheScreen();
+    expect(screen.getByText("No hours in December")).toBeOnTheScreen();
   });
 
   it("offers Retry after a failed load", async () => {
