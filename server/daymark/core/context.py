@@ -2,10 +2,10 @@
 
 import asyncio
 import logging
-from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
-from contextlib import asynccontextmanager
+from collections.abc import AsyncIterator, Awaitable, Callable, Coroutine, Sequence
+from contextlib import asynccontextmanager, suppress
 from functools import partial
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
@@ -18,7 +18,10 @@ from daymark.core.settings import Settings
 
 logger = logging.getLogger(__name__)
 
+SHUTDOWN_TIMEOUT_SECONDS = 20
+
 Effect = Callable[[], Awaitable[None]]
+ResultT = TypeVar("ResultT")
 
 
 async def run_effect(effect: Effect) -> None:
@@ -37,16 +40,25 @@ class Runtime:
         self.engine = create_database_engine(settings.database_url)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         self.realtime = Realtime(settings.redis_url)
-        self._background_tasks: set[asyncio.Task[None]] = set()
+        self._tasks: set[asyncio.Task[object]] = set()
+
+    def start_task(self, coroutine: Coroutine[None, None, ResultT]) -> asyncio.Task[ResultT]:
+        """Run `coroutine` in a task that `close` waits for."""
+        task = asyncio.create_task(coroutine)
+        self._tasks.add(task)
+        task.add_done_callback(self._tasks.discard)
+        return task
 
     async def start_background_task(self, effect: Effect) -> None:
-        task = asyncio.create_task(run_effect(effect))
-        self._background_tasks.add(task)
-        task.add_done_callback(self._background_tasks.discard)
+        self.start_task(run_effect(effect))
 
     async def close(self) -> None:
-        """Wait for the background tasks, then close the database connections."""
-        await asyncio.gather(*self._background_tasks)
+        """Wait for the tasks and those that they start, then close the database connections."""
+        with suppress(TimeoutError):
+            async with asyncio.timeout(SHUTDOWN_TIMEOUT_SECONDS):
+                while self._tasks:
+                    await asyncio.wait(self._tasks)
+        await self.realtime.flush()
         await self.engine.dispose()
 
     @asynccontextmanager

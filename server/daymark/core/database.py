@@ -9,7 +9,22 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 POOL_SIZE = 15
-CONNECT_TIMEOUT_SECONDS = 5
+# The app gives up after 8 seconds, so a request that waits longer has no reader.
+POOL_TIMEOUT_SECONDS = 10
+SESSION_OPTIONS = [
+    # Python subtracts two datetimes of one zone by wall clock, so they must arrive in UTC.
+    "-c timezone=UTC",
+    # Releases the row locks of a server process that is frozen or whose host is gone.
+    "-c idle_in_transaction_session_timeout=5min",
+]
+CONNECTION_OPTIONS = {
+    "options": " ".join(SESSION_OPTIONS),
+    "connect_timeout": 5,
+    # Detect a database host that is gone within seconds; the TCP defaults take up to two hours.
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "tcp_user_timeout": 20_000,
+}
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 
@@ -47,6 +62,6 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         max_overflow=0,
         # Parameters hold message text and password hashes, and exceptions are logged.
         hide_parameters=True,
-        # Python subtracts two datetimes of one zone by wall clock, so they must arrive in UTC.
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        connect_args=CONNECTION_OPTIONS,
     )
