@@ -123,7 +123,7 @@ export const documents = {
     submit: "Upload",
     failed_one: "{{count}} page wasn’t sent",
     failed_other: "{{count}} pages weren’t sent",
-    kept: "Your photos are still on this phone",
+    notSubmitted: "Not submitted yet. Your photos are kept.",
     succeeded: "{{name}} uploaded",
     discard: {
       label: "Discard photos",
@@ -187,7 +187,7 @@ export const documents = {
     },
     days: "days",
     renewalDays: "Renewal period (optional)",
-    renewalHint: "Sets the expiry of new uploads that have no expiry date.",
+    renewalHint: "Applies to new uploads without an expiry date.",
     leadDays: "Remind before expiry",
     leadHint: "A second reminder comes on the expiry day.",
     leadRequired: "Enter a number of days.",

@@ -82,7 +82,7 @@ const useStyles = createStyles(({ colors }) => ({
     rowGap: spacing.md,
   },
   card: { width: PAGE_CELL_WIDTH, borderRadius: radii.control, backgroundColor: colors.surface },
-  thumbnail: { aspectRatio: 1.1, margin: spacing.xs },
+  thumbnail: { aspectRatio: 1.25, margin: spacing.xs },
   fullWidthCard: { width: "100%" },
   fullWidthThumbnail: { aspectRatio: 1.5 },
   number: {

@@ -3,7 +3,7 @@ import { i18n } from "../../i18n";
 import type { Tone } from "../../theme";
 import { formatDate, formatRelativeDays } from "../../utils";
 
-export interface HasStatus {
+interface HasStatus {
   status: RequirementStatus;
 }
 
@@ -26,6 +26,17 @@ export function needsAction({ status }: HasStatus): boolean {
 
 export function compareUrgency(left: HasStatus, right: HasStatus): number {
   return STATUS_ORDER.indexOf(left.status) - STATUS_ORDER.indexOf(right.status);
+}
+
+/** Orders `groups` by their most urgent item. `listItems` must return that item first. */
+export function sortByMostUrgent<Group>(
+  groups: Group[],
+  listItems: (group: Group) => HasStatus[],
+): Group[] {
+  return groups
+    .map((group) => ({ group, status: listItems(group).find(needsAction)?.status ?? "submitted" }))
+    .sort(compareUrgency)
+    .map(({ group }) => group);
 }
 
 export function countWithStatus(items: HasStatus[], ...statuses: RequirementStatus[]): number {

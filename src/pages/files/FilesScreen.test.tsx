@@ -32,14 +32,14 @@ beforeEach(() => {
 
 describe("FilesScreen", () => {
   it.each([
-    /Food card.*Expired Mar 12/,
-    /Work permit.*Expires in 14 days.*Expiring/,
-    /Bank details.*Take a photo to add it.*Missing/,
-    /Photo ID.*2 pages · no expiry.*Submitted/,
-  ])("shows the row %s", async (name) => {
+    ["Food card", /Expired Mar 12/],
+    ["Work permit", /Expires in 14 days.*Expiring/],
+    ["Bank details", /Take a photo to add it.*Missing/],
+    ["Photo ID", /2 pages · no expiry.*Submitted/],
+  ])("shows the status of %s", async (name, expectedText) => {
     await renderFiles();
 
-    expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name })).toHaveTextContent(expectedText);
   });
 
   it("counts valid documents among the required ones", async () => {

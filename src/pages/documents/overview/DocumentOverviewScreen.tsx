@@ -3,7 +3,7 @@ import { Personalcard, Setting4 } from "iconsax-react-nativejs";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { DocumentOverviewResponse, MemberSummary } from "../../../api/generated/types.gen";
+import type { MemberSummary } from "../../../api/generated/types.gen";
 import {
   Avatar,
   EmptyState,
@@ -11,21 +11,29 @@ import {
   IconButton,
   ListRow,
   ListScreen,
+  Pill,
   QueryState,
   Screen,
   SegmentedControl,
   SkeletonCards,
 } from "../../../components";
 import { useOverviewQuery } from "../queries";
-import { compareUrgency, describeCounts, needsAction, type HasStatus } from "../status";
-import { StatusPill } from "../StatusPill";
+import {
+  describeCounts,
+  getProgress,
+  needsAction,
+  sortByMostUrgent,
+  TONE_BY_STATUS,
+} from "../status";
 import { TypeCard } from "./TypeCard";
+import { listTypeMembers } from "./typeMembers";
 
 type Grouping = "byType" | "byMember";
 
 const GROUPINGS: Grouping[] = ["byType", "byMember"];
 
 function MemberRow({ member }: { member: MemberSummary }): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { membershipId, displayName, requirements } = member;
   const mostUrgent = requirements.find(needsAction);
@@ -33,18 +41,14 @@ function MemberRow({ member }: { member: MemberSummary }): ReactNode {
     <ListRow
       leading={<Avatar name={displayName} />}
       title={displayName}
-      subtitle={describeCounts(requirements)}
-      status={mostUrgent && <StatusPill status={mostUrgent.status} />}
+      subtitle={t("documents.progress", getProgress(requirements))}
+      status={
+        mostUrgent && (
+          <Pill label={describeCounts(requirements, 1)} tone={TONE_BY_STATUS[mostUrgent.status]} />
+        )
+      }
       onPress={() => navigation.navigate("MemberDocuments", { membershipId })}
     />
-  );
-}
-
-function sortMembersByUrgency({ members }: DocumentOverviewResponse): MemberSummary[] {
-  const getMostUrgent = ({ requirements }: MemberSummary): HasStatus =>
-    requirements.find(needsAction) ?? { status: "submitted" };
-  return [...members].sort((left, right) =>
-    compareUrgency(getMostUrgent(left), getMostUrgent(right)),
   );
 }
 
@@ -86,7 +90,7 @@ export function DocumentOverviewScreen(): ReactNode {
         grouped
         header={header}
         query={query}
-        items={sortMembersByUrgency(data)}
+        items={sortByMostUrgent(data.members, (member) => member.requirements)}
         getKey={({ membershipId }) => membershipId}
         renderItem={(member) => <MemberRow member={member} />}
         empty={null}
@@ -98,7 +102,9 @@ export function DocumentOverviewScreen(): ReactNode {
       <QueryState query={query} skeleton={<SkeletonCards heights={[200, 136, 136]} />}>
         {(overview) =>
           hasTypes ? (
-            overview.types.map((type) => <TypeCard key={type.id} type={type} overview={overview} />)
+            sortByMostUrgent(overview.types, ({ id }) => listTypeMembers(overview, id)).map(
+              (type) => <TypeCard key={type.id} type={type} overview={overview} />,
+            )
           ) : (
             <EmptyState
               icon={Personalcard}

@@ -57,7 +57,9 @@ function UploadError({ upload }: { upload: DraftUpload }): ReactNode {
     <Banner
       tone="danger"
       icon={Warning2}
-      title={count > 0 ? t("documents.upload.failed", { count }) : t("documents.upload.kept")}
+      title={
+        count > 0 ? t("documents.upload.failed", { count }) : t("documents.upload.notSubmitted")
+      }
       message={getErrorMessage(upload.error)}
     />
   );
@@ -99,15 +101,17 @@ function DraftForm({ requirement: { type, document }, today }: DraftFormProps): 
         />
       }
       footer={
-        <Button
-          label={t(hasFailed ? "common.retry" : "documents.upload.submit")}
-          disabled={!hasPages}
-          busy={upload.isUploading}
-          onPress={upload.startUpload}
-        />
+        <>
+          {hasFailed && <UploadError upload={upload} />}
+          <Button
+            label={t(hasFailed ? "common.retry" : "documents.upload.submit")}
+            disabled={!hasPages}
+            busy={upload.isUploading}
+            onPress={upload.startUpload}
+          />
+        </>
       }
     >
-      {hasFailed && <UploadError upload={upload} />}
       {document?.resubmissionNote ? (
         <Banner
           tone="accent"

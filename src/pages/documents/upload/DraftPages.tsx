@@ -136,9 +136,9 @@ export function DraftPages(props: DraftPagesProps): ReactNode {
 const styles = StyleSheet.create({
   pill: {
     position: "absolute",
-    top: spacing.md,
-    right: spacing.md,
-    maxWidth: "70%",
+    bottom: sizes.touchTarget + spacing.sm,
+    left: spacing.md,
+    maxWidth: "86%",
     pointerEvents: "none",
   },
   controls: { marginTop: -spacing.xs },

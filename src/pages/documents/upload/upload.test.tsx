@@ -206,7 +206,7 @@ describe("uploading", () => {
     const lostSubmissions = mockApi("POST /documents", createNetworkError);
     const { user } = await renderWithPages(1);
     await user.press(getButton("Upload"));
-    await screen.findByText("Your photos are still on this phone");
+    await screen.findByText("Not submitted yet. Your photos are kept.");
     submissions = mockApi("POST /documents", createDocument());
     await user.press(getButton("Retry"));
     await findSuccess();
