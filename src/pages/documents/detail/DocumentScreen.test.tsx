@@ -20,7 +20,7 @@ import { DocumentScreen } from "./DocumentScreen";
 async function renderDocument(params = {}, options = {}) {
   const route = { params: { typeId: "type-1", ...params } };
   const result = await renderScreen(<DocumentScreen route={route} />, options);
-  await screen.findByText("Work permit");
+  await screen.findByText(/^(Earlier submissions|Nothing uploaded yet)$/);
   return result;
 }
 
@@ -31,7 +31,8 @@ function renderAsAdmin(requirement = createRequirement("submitted")) {
 
 beforeEach(() => {
   mockRequirements([createRequirement("submitted")]);
-  mockApi("GET /documents", { items: [createDocument()], nextCursor: null });
+  const earlier = createDocument({ id: "old", uploadedAt: "2026-02-03T09:00:00-05:00" });
+  mockApi("GET /documents", { items: [createDocument(), earlier], nextCursor: null });
 });
 
 describe("a worker's own document", () => {
@@ -63,8 +64,6 @@ describe("a worker's own document", () => {
   });
 
   it("lists earlier submissions without the current one", async () => {
-    const earlier = createDocument({ id: "old", uploadedAt: "2026-02-03T09:00:00-05:00" });
-    mockApi("GET /documents", { items: [createDocument(), earlier], nextCursor: null });
     await renderDocument();
 
     expect(await screen.findByRole("button", { name: /^Uploaded/ })).toHaveTextContent(
