@@ -24,3 +24,4 @@ class ProductionServer(ServerProcess):
         self.working_directory = SERVER_DIRECTORY
         self.command = [sys.executable, "-m", "uvicorn", "daymark.main:app"]
         self.command += ["--host", "127.0.0.1", "--port", str(self.port)]
+        self.command += ["--ws-max-size", "65536", "--ws-per-message-deflate", "false"]

@@ -30,7 +30,10 @@ class DisconnectingManager(socketio.AsyncManager):  # type: ignore[misc]  # sock
     """Disconnects the clients of a room that is closed."""
 
     async def close_room(self, room: str, namespace: str) -> None:
-        for socket_id, _ in list(self.get_participants(namespace, room)):
+        participants = list(self.get_participants(namespace, room))
+        # A socket in its handshake cannot be disconnected; it is refused for having left the room.
+        await super().close_room(room, namespace)
+        for socket_id, _ in participants:
             await self.server.disconnect(socket_id, namespace, ignore_queue=True)
 
 

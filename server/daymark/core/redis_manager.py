@@ -11,6 +11,7 @@ import logging
 import time
 from collections.abc import AsyncIterator
 from contextlib import suppress
+from contextvars import Context
 
 import socketio
 from redis import RedisError
@@ -68,7 +69,8 @@ class ResyncingRedisManager(socketio.AsyncRedisManager):  # type: ignore[misc]  
         """Queue `data`, so that no request waits for Redis."""
         self._unsent_messages.append(data)
         if self._sender_task is None or self._sender_task.done():
-            self._sender_task = asyncio.create_task(self._send_messages())
+            # An empty context keeps the id of the current request out of the task's log lines.
+            self._sender_task = asyncio.create_task(self._send_messages(), context=Context())
 
     async def _send_messages(self) -> None:
         while self._unsent_messages:

@@ -10,8 +10,6 @@ from daymark.core.errors import ServiceUnavailableError
 
 logger = logging.getLogger(__name__)
 
-S3_REQUEST_TIMEOUT = timedelta(seconds=15)
-
 
 @contextmanager
 def convert_storage_errors() -> Iterator[None]:
@@ -30,10 +28,9 @@ class ObjectMediaStorage:
             self._store = from_url(url, mkdir=True)
         else:
             # The default retries last three minutes, far past the app's timeout.
+            # Passing `client_options` would make obstore ignore AWS_ALLOW_HTTP.
             self._store = from_url(
-                url,
-                client_options={"timeout": S3_REQUEST_TIMEOUT},
-                retry_config={"max_retries": 2, "retry_timeout": timedelta(seconds=4)},
+                url, retry_config={"max_retries": 2, "retry_timeout": timedelta(seconds=4)}
             )
 
     async def put(self, path: str, content: bytes) -> None:
