@@ -65,7 +65,7 @@ async def get_deletion(context: Context, user: User) -> DeletionResponse:
     members = await list_user_memberships(context, user)
     local_erasure_time = members[0].workplace.localize(erasure_time) if members else erasure_time
     return DeletionResponse(
-        is_requested=user.deletion_requested_at is not None,
+        requested_at=user.deletion_requested_at,
         erasure_date=local_erasure_time.date(),
         workplaces=[
             DeletionWorkplace(
@@ -96,15 +96,14 @@ async def request_deletion(context: Context, user: User) -> DeletionResponse:
     await lock_user(context, user)
     await lock_user_memberships(context, user)
     deletion = await get_deletion(context, user)
-    if deletion.is_requested:
+    if deletion.requested_at:
         return deletion
     if deletion.is_blocked:
         raise ConflictError(
             PrivacyErrorCode.DELETION_BLOCKED,
             f"user {user.id} has an open shift or is a last admin; GET /me/deletion lists where",
         )
-    user.deletion_requested_at = context.now
-    deletion.is_requested = True
+    user.deletion_requested_at = deletion.requested_at = context.now
     erasure_date = format_date(deletion.erasure_date, "long", user.language)
     send_account_email(context, user, "request_email", date=erasure_date)
     context.publish_change([get_user_room(user.id)], "me", "privacy")

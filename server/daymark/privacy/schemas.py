@@ -17,7 +17,7 @@ class DeletionWorkplace(Schema):
 class DeletionResponse(Schema):
     """Without a request, the dates are those of a request that is made now."""
 
-    is_requested: bool
+    requested_at: datetime | None
     erasure_date: date = Field(description="In the zone of the first workplace, or else in UTC.")
     workplaces: list[DeletionWorkplace]
 

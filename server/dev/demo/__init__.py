@@ -17,6 +17,7 @@ from dev.demo.documents import load_documents
 from dev.demo.food import load_food
 from dev.demo.notifications import mark_old_notifications_read
 from dev.demo.payroll import load_payroll
+from dev.demo.privacy import load_privacy
 from dev.demo.support import load_support
 from dev.demo.workplaces import load_workplaces
 from dev.fakes import FakeClock, FakeEmailSender, FakePushSender
@@ -30,6 +31,7 @@ FEATURE_LOADERS = [
     load_food,
     load_payroll,
     load_support,
+    load_privacy,
     mark_old_notifications_read,
 ]
 

@@ -11,7 +11,7 @@ from tests.helpers.workplaces import promote_member
 async def test_preview_states_the_dates_and_locks_nothing(worker_client):
     deletion = await worker_client.get_json("/me/deletion")
 
-    assert (deletion["isRequested"], deletion["erasureDate"]) == (False, ERASURE_DAY)
+    assert (deletion["requestedAt"], deletion["erasureDate"]) == (None, ERASURE_DAY)
     assert deletion["workplaces"][0]["purgeDate"] == PURGE_DAY
 
 
@@ -53,13 +53,13 @@ async def test_last_admin_with_active_members_is_blocked(admin_client, worker_cl
 async def test_admin_can_request_after_a_handover(admin_client, worker_client):
     await promote_member(admin_client, worker_client)
 
-    assert (await request_deletion(admin_client))["isRequested"]
+    assert (await request_deletion(admin_client))["requestedAt"]
 
 
 async def test_last_admin_can_request_when_every_colleague_has(admin_client, worker_client):
     await request_deletion(worker_client)
 
-    assert (await request_deletion(admin_client))["isRequested"]
+    assert (await request_deletion(admin_client))["requestedAt"]
 
 
 @pytest.mark.real_commits
@@ -76,4 +76,4 @@ async def test_one_of_two_simultaneous_admin_requests_is_blocked(
 
 
 async def test_cancel_without_a_request_changes_nothing(worker_client):
-    assert not (await cancel_deletion(worker_client))["isRequested"]
+    assert not (await cancel_deletion(worker_client))["requestedAt"]

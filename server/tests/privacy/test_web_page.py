@@ -24,7 +24,7 @@ def submit_with_code(submit_form, clients, fake_clock):
 
 
 async def is_requested(client):
-    return (await client.get_json("/me/deletion"))["isRequested"]
+    return (await client.get_json("/me/deletion"))["requestedAt"] is not None
 
 
 async def test_page_explains_deletion_and_allows_no_script(anonymous_client):

@@ -9,6 +9,8 @@ import { useClockQuery } from "../../services/taps/useClock";
 import { MessagesTile } from "../chat/MessagesTile";
 import { ContractTile } from "../contracts/ContractTile";
 import { DocumentsTile } from "../documents/DocumentsTile";
+import { DeletionCard } from "../privacy/DeletionNotice";
+import { useIsAccountLocked } from "../privacy/queries";
 import { ClockCard, ClockCardSkeleton } from "./clock/ClockCard";
 import { ClockNotices } from "./clock/ClockNotices";
 import { EstimateRow } from "./EstimateRow";
@@ -19,6 +21,7 @@ export function HomeScreen(): ReactNode {
   const queryClient = useQueryClient();
   const clockQuery = useClockQuery();
   const isOnline = useIsOnline();
+  const isLocked = useIsAccountLocked();
 
   // Notices go under the clock, so that the button never moves under the worker's thumb.
   return (
@@ -28,12 +31,13 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => queryClient.refetchQueries({ type: "active" })}
     >
       <HomeDateRow />
-      <QueryState query={clockQuery} skeleton={<ClockCardSkeleton />}>
+      <DeletionCard />
+      <QueryState query={clockQuery} skeleton={isLocked ? <></> : <ClockCardSkeleton />}>
         {(clock) => (
           <>
-            <ClockCard clock={clock} />
+            {!isLocked && <ClockCard clock={clock} />}
             <ClockNotices clock={clock} />
-            {!isOnline && clock.pendingTaps.length === 0 && (
+            {!isOnline && !isLocked && clock.pendingTaps.length === 0 && (
               <Banner icon={CloudCross} message={t("home.sync.offline")} />
             )}
           </>

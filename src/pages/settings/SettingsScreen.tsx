@@ -1,14 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
+import { usePrefetchQuery } from "@tanstack/react-query";
 import Constants from "expo-constants";
-import { Lock, MessageQuestion, Moon, Shop, User } from "iconsax-react-nativejs";
+import { Export, Lock, MessageQuestion, Moon, Shop, Trash, User } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { getDeletionOptions } from "../../api/generated/@tanstack/react-query.gen";
 import { Header, MenuRow, RowGroup, Screen, SectionTitle, Text } from "../../components";
 import { useAccount } from "../../services/session/AccountProvider";
 import { useAppearance } from "../../theme";
 import { ReminderSettingsRow } from "../corrections/reminder/ReminderSettingsRow";
 import { NotificationSettingsRow } from "../notifications/NotificationSettingsRow";
+import { DeletionBanner } from "../privacy/DeletionNotice";
+import { useIsAccountLocked } from "../privacy/queries";
 import { WorkplaceMenu } from "../team/WorkplaceMenu";
 import { ProfileSummary } from "./ProfileSummary";
 import { SignOutRows } from "./SignOutRows";
@@ -36,10 +40,13 @@ function SettingsMenu(): ReactNode {
   const navigation = useNavigation();
   const { user, membership } = useAccount();
   const { preference } = useAppearance();
+  const isLocked = useIsAccountLocked();
+  usePrefetchQuery(getDeletionOptions());
 
   return (
     <>
       <ProfileSummary />
+      <DeletionBanner />
 
       <SectionTitle title={t("settings.sections.account")} />
       <RowGroup>
@@ -82,6 +89,17 @@ function SettingsMenu(): ReactNode {
           icon={MessageQuestion}
           label={t("support.title")}
           onPress={() => navigation.navigate("Support")}
+        />
+        <MenuRow
+          icon={Export}
+          label={t("privacy.download.title")}
+          onPress={() => navigation.navigate("DataDownload")}
+        />
+        <MenuRow
+          icon={Trash}
+          label={t(`privacy.deletion.${isLocked ? "requestedTitle" : "title"}`)}
+          value={isLocked ? t("privacy.deletion.requestedStatus") : undefined}
+          onPress={() => navigation.navigate("Deletion")}
         />
       </RowGroup>
 

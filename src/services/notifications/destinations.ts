@@ -47,7 +47,7 @@ const BUILDER_BY_TYPE: Record<NotificationType | LocalNotificationType, Destinat
   month_closed: openMonth,
   month_reopened: openMonth,
   inquiry_answered: () => ({ name: "Support" }),
-  member_export_ready: openHome,
+  member_export_ready: () => ({ name: "MemberExports" }),
   still_working: openHome,
 };
 

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import {
   Button,
+  Pill,
   QueryState,
   Row,
   RowContainer,
@@ -19,6 +20,7 @@ import {
 import { type Clock, useClockQuery } from "../../../services/taps/useClock";
 import { useLiveValue } from "../../../services/taps/useLiveValue";
 import { formatDateTime, formatDuration, formatTime, getDate } from "../../../utils";
+import { useIsAccountLocked } from "../../privacy/queries";
 import { ClockNotices } from "./ClockNotices";
 import { ClockPills } from "./ClockPills";
 import { useTapHandler } from "./useTapHandler";
@@ -40,6 +42,7 @@ export function OwnClockCard(): ReactNode {
 function ClockRow({ clock }: { clock: Clock }): ReactNode {
   const { t } = useTranslation();
   const handleTap = useTapHandler(clock);
+  const isLocked = useIsAccountLocked();
   const type = getNextTapType(clock.state);
   return (
     <RowContainer style={styles.row}>
@@ -52,13 +55,17 @@ function ClockRow({ clock }: { clock: Clock }): ReactNode {
         </Row>
         <ClockSummary clock={clock} />
       </Stack>
-      <Button
-        compact
-        label={t(`home.button.${type}`)}
-        variant={type === "in" ? "primary" : "tinted"}
-        onPress={() => void handleTap()}
-        style={styles.button}
-      />
+      {isLocked ? (
+        <Pill tone="warning" label={t("privacy.locked.pill")} />
+      ) : (
+        <Button
+          compact
+          label={t(`home.button.${type}`)}
+          variant={type === "in" ? "primary" : "tinted"}
+          onPress={() => void handleTap()}
+          style={styles.button}
+        />
+      )}
     </RowContainer>
   );
 }
