@@ -5,6 +5,7 @@ import { Screen, TileRow } from "../../components";
 import { AdminContractsTile } from "../contracts/AdminContractsTile";
 import { CorrectionsTile } from "../corrections/CorrectionsTile";
 import { AdminDocumentsTile } from "../documents/AdminDocumentsTile";
+import { DeletionCard } from "../privacy/DeletionNotice";
 import { InviteCard } from "../team/InviteCard";
 import { useColleagues } from "../team/queries";
 import { AttentionSection } from "./admin/AttentionSection";
@@ -28,6 +29,7 @@ export function AdminHomeScreen(): ReactNode {
       onRefresh={() => queryClient.refetchQueries({ type: "active" })}
     >
       <HomeDateRow />
+      <DeletionCard />
       {isAlone && <InviteCard />}
       <SetupChecklist />
       <TileRow>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { ClipboardText, LogoutCurve, Setting2 } from "iconsax-react-nativejs";
+import { ArchiveBox, ClipboardText, LogoutCurve, Setting2 } from "iconsax-react-nativejs";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -24,6 +24,13 @@ export function WorkplaceMenu(): ReactNode {
             icon={Setting2}
             label={t("team.settings.title")}
             onPress={() => navigation.navigate("WorkplaceSettings")}
+          />
+        )}
+        {isAdmin && (
+          <MenuRow
+            icon={ArchiveBox}
+            label={t("privacy.exports.title")}
+            onPress={() => navigation.navigate("MemberExports")}
           />
         )}
         <MenuRow

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { Header, IconButton, Screen } from "../../components";
 import { useAccount } from "../../services/session/AccountProvider";
+import { DeletionBanner } from "../privacy/DeletionNotice";
 import { WorkplaceList } from "./WorkplaceList";
 
 export function WorkplacePickerScreen(): ReactNode {
@@ -28,6 +29,7 @@ export function WorkplacePickerScreen(): ReactNode {
 
   return (
     <Screen header={header}>
+      <DeletionBanner />
       <WorkplaceList />
     </Screen>
   );
