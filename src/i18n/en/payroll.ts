@@ -123,7 +123,8 @@ export const payroll = {
     notCounted: "Open, not counted",
     payNote:
       "Estimated pay is each shift’s minutes at the hourly rate of its day, rounded once for the month. Night time and overtime are part of the total time and carry no premium here. This is not a payslip.",
-    timeNote: "Times are in the {{timeZone}} time zone. A shift belongs to the day it started.",
+    timeNote:
+      "Times are in the {{timeZone}} time zone. A shift belongs to the day it started, is timed to the second, and counts in whole minutes.",
     issued: "Issued with Daymark on {{date}}",
   },
   errors: {

@@ -11,14 +11,17 @@ from xlsxwriter.worksheet import Worksheet
 from daymark.payroll.exports.tables import Cell, ColumnType, ExportTables, Table
 
 HEADER_STYLE = {"bold": True, "bg_color": "#FDEBDC", "bottom": 1}
+LEFT_ALIGNED = {"align": "left", "indent": 1}
+# The indent keeps a title clear of its filter button.
+RIGHT_ALIGNED = {"align": "right", "indent": 2}
 TOTAL_STYLE = {"bold": True, "top": 1}
 # Room for the filter button beside a column's title, in characters.
 TITLE_PADDING = 5
 MIN_WIDTH_BY_COLUMN = {
     "name": 28,
-    "date": 12,
-    "start": 20,
-    "end": 20,
+    "date": 14,
+    "start": 22,
+    "end": 22,
     "notes": 40,
     "member_id": 39,
     "item": 16,
@@ -30,13 +33,14 @@ Styles = Mapping[ColumnType, Mapping[str, object]]
 
 
 def build_styles(currency_digits: int) -> Styles:
+    money_format = f"#,##0.{'0' * currency_digits}".rstrip(".")
     return {
-        ColumnType.TEXT: {"num_format": "@", "indent": 1},
-        ColumnType.MINUTES: {"num_format": "#,##0"},
-        ColumnType.HOURS: {"num_format": "#,##0.00"},
-        ColumnType.MONEY: {"num_format": f"#,##0.{'0' * currency_digits}".rstrip(".")},
-        ColumnType.DATE: {"num_format": "yyyy-mm-dd"},
-        ColumnType.DATETIME: {"num_format": "yyyy-mm-dd hh:mm:ss"},
+        ColumnType.TEXT: {"num_format": "@", **LEFT_ALIGNED},
+        ColumnType.MINUTES: {"num_format": "#,##0", **RIGHT_ALIGNED},
+        ColumnType.HOURS: {"num_format": "#,##0.00", **RIGHT_ALIGNED},
+        ColumnType.MONEY: {"num_format": money_format, **RIGHT_ALIGNED},
+        ColumnType.DATE: {"num_format": "yyyy-mm-dd", **LEFT_ALIGNED},
+        ColumnType.DATETIME: {"num_format": "yyyy-mm-dd hh:mm:ss", **LEFT_ALIGNED},
     }
 
 
@@ -55,10 +59,10 @@ def render_xlsx(tables: ExportTables) -> bytes:
 
 def write_sheet(workbook: Workbook, table: Table, styles: Styles) -> Worksheet:
     sheet = workbook.add_worksheet(table.title)
-    header_format = workbook.add_format({**HEADER_STYLE, "indent": 1})
     for index, (key, title) in enumerate(zip(table.column_types, table.column_titles, strict=True)):
         width = max(len(title) + TITLE_PADDING, MIN_WIDTH_BY_COLUMN.get(key, 0))
         sheet.set_column(index, index, width)
+        header_format = workbook.add_format({**styles[table.column_types[key]], **HEADER_STYLE})
         sheet.write_string(0, index, title, header_format)
 
     formats = [workbook.add_format(styles[value]) for value in table.column_types.values()]
@@ -99,7 +103,7 @@ def write_totals(
     row_count = len(columns[0])
     # An empty row keeps the totals out of the range that a filter sorts.
     row_index = row_count + 2
-    sheet.write_string(row_index, 0, label, workbook.add_format({**TOTAL_STYLE, "indent": 1}))
+    sheet.write_string(row_index, 0, label, workbook.add_format({**TOTAL_STYLE, **LEFT_ALIGNED}))
     for index, column_type in enumerate(table.column_types.values()):
         if column_type in NUMERIC_TYPES:
             total = sum(cell for cell in columns[index] if isinstance(cell, int | Decimal))
