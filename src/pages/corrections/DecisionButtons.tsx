@@ -61,7 +61,12 @@ function ApprovalError({ error }: { error: unknown }): ReactNode {
       message={t("corrections.decision.monthClosed", { month: formatMonth(closedMonth) })}
       action={{
         label: t("corrections.decision.openPayroll"),
-        onPress: () => navigation.navigate("Tabs", { screen: "Payroll" }, { pop: true }),
+        onPress: () =>
+          navigation.navigate(
+            "Tabs",
+            { screen: "Payroll", params: { month: closedMonth } },
+            { pop: true },
+          ),
       }}
     />
   );
