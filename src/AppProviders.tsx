@@ -1,5 +1,3 @@
-import "./i18n";
-
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,6 +7,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ErrorBoundary, ToastHost } from "./components";
 import { type DeviceAdapters, DeviceProvider } from "./device";
+import { LanguageProvider } from "./i18n/LanguageProvider";
 import { ReminderCanceller } from "./pages/corrections/reminder/ReminderScheduler";
 import { SessionProvider, useSessionState } from "./services/session/SessionProvider";
 import { SignedInProviders } from "./services/SignedInProviders";
@@ -30,18 +29,20 @@ export function AppProviders({
       <SafeAreaProvider>
         <KeyboardProvider>
           <DeviceProvider adapters={adapters}>
-            <ThemeProvider>
-              <UserStoreProvider>
-                <SessionProvider apiUrl={apiUrl}>
-                  <View style={styles.fill} onLayout={() => hideSplashScreen()}>
-                    <ErrorBoundary>
-                      <SessionScope>{children}</SessionScope>
-                    </ErrorBoundary>
-                  </View>
-                </SessionProvider>
-              </UserStoreProvider>
-              <ToastHost />
-            </ThemeProvider>
+            <LanguageProvider>
+              <ThemeProvider>
+                <UserStoreProvider>
+                  <SessionProvider apiUrl={apiUrl}>
+                    <View style={styles.fill} onLayout={() => hideSplashScreen()}>
+                      <ErrorBoundary>
+                        <SessionScope>{children}</SessionScope>
+                      </ErrorBoundary>
+                    </View>
+                  </SessionProvider>
+                </UserStoreProvider>
+                <ToastHost />
+              </ThemeProvider>
+            </LanguageProvider>
           </DeviceProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
+import { useLanguage } from "../i18n/LanguageProvider";
 import {
   fonts,
   typography,
@@ -10,6 +11,7 @@ import {
   type Theme,
   type Tone,
 } from "../theme";
+import { getSystemFontStyle, getWordWrapProps } from "./koreanText";
 
 export type TextColor = "default" | "secondary" | "onPrimary" | Tone;
 
@@ -44,6 +46,8 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const theme = useTheme();
+  const isKorean = useLanguage() === "ko";
+  const fontFamily = weight ? fonts[weight] : typography[variant].fontFamily;
   const isLarge = typography[variant].fontSize >= LARGE_TEXT_MIN_SIZE;
   return (
     <NativeText
@@ -51,12 +55,13 @@ export function Text({
       style={[
         typography[variant],
         { color: getTextColor(theme, color) },
-        weight && { fontFamily: fonts[weight] },
+        isKorean ? getSystemFontStyle(fontFamily) : { fontFamily },
         align && { textAlign: align },
         tabular && { fontVariant: ["tabular-nums"] },
         style,
       ]}
       {...props}
+      {...(isKorean && getWordWrapProps(props))}
     />
   );
 }

@@ -1,11 +1,13 @@
 // Hermes has no Intl.PluralRules, which i18next needs for its _one and _other keys.
 import "intl-pluralrules";
 
-import { getLocales } from "expo-localization";
 import i18n from "i18next";
 import { initReactI18next } from "react-i18next";
 
 import { en } from "./en";
+import { es } from "./es";
+import { ko } from "./ko";
+import { getDeviceLanguage, type Language } from "./languages";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -13,13 +15,11 @@ declare module "i18next" {
   }
 }
 
-const resources = { en: { translation: en } };
-
-/** Returns the first of the phone's preferred languages that has a translation. */
-export function getDeviceLanguage(): string {
-  const languageCodes = getLocales().map((locale) => locale.languageCode);
-  return languageCodes.find((code) => code !== null && code in resources) ?? "en";
-}
+const resources: Record<Language, { translation: object }> = {
+  en: { translation: en },
+  ko: { translation: ko },
+  es: { translation: es },
+};
 
 export { i18n };
 

@@ -7,6 +7,7 @@ import { ReminderScheduler } from "../pages/corrections/reminder/ReminderSchedul
 import { ChatProvider } from "./chat/ChatProvider";
 import { NotificationsProvider } from "./notifications/NotificationsProvider";
 import { AccountProvider } from "./session/AccountProvider";
+import { LanguageSync } from "./session/LanguageSync";
 import { useSession } from "./session/SessionProvider";
 import { TapQueueProvider } from "./taps/TapQueueProvider";
 
@@ -18,6 +19,7 @@ export function SignedInProviders({ children }: PropsWithChildren): ReactNode {
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <SocketProvider apiUrl={apiUrl} token={token}>
         <AccountProvider renderFallback={(query) => <AccountLoadingScreen query={query} />}>
+          <LanguageSync />
           <TapQueueProvider>
             <ReminderScheduler />
             <ChatProvider>

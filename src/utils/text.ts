@@ -12,6 +12,15 @@ export function getInitials(name: string): string {
     .toUpperCase();
 }
 
+/** Hangul, Han and kana, and the letters that only Vietnamese uses. */
+const FAMILY_NAME_FIRST_LETTERS = /[\uac00-\ud7a3\u4e00-\u9fff\u3041-\u30ff\u1ea0-\u1ef9ơư]/i;
+
+/** The given name, or the whole name when its script puts the family name first. */
+export function getGreetingName(name: string): string {
+  if (FAMILY_NAME_FIRST_LETTERS.test(name)) return name;
+  return name.split(/\s+/)[0] ?? name;
+}
+
 function normalizeForSearch(text: string): string {
   return text
     .normalize("NFD")

@@ -1,13 +1,18 @@
-"""The text of emails and push notifications, from locales/<language>/<catalog>.toml."""
+"""The text that the server writes for users, from locales/<language>/<catalog>.toml."""
 
+import re
 import tomllib
 from enum import StrEnum, auto
 from functools import cache
 from importlib.resources import files
 
+from babel import negotiate_locale
+
 
 class Language(StrEnum):
     EN = auto()
+    KO = auto()
+    ES = auto()
 
 
 @cache
@@ -23,5 +28,6 @@ def translate(language: Language, key: str, /, **parameters: object) -> str:
 
 
 def parse_accept_language(header: str) -> Language:
-    """Return the language of the header's first tag, or English if it is not supported."""
-    return next((language for language in Language if header.startswith(language)), Language.EN)
+    """Return the header's first supported language, or English if it lists none."""
+    primary_subtags = re.findall(r"(?:^|,)\s*([a-z]+)", header.lower())
+    return Language(negotiate_locale(primary_subtags, list(Language)) or Language.EN)

@@ -25,6 +25,12 @@ export const settings = {
     system: "System",
     hint: "Follows your phone’s setting",
   },
+  language: {
+    title: "Language",
+    system: "System",
+    systemHint: "Follows your phone: {{language}}",
+    note: "Notifications, emails and the contracts you sign use this language too. What people write isn’t translated.",
+  },
   signOut: {
     label: "Sign out",
     title: "Sign out?",

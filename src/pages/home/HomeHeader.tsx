@@ -6,7 +6,7 @@ import { Avatar, Header, Row, Text } from "../../components";
 import { useCurrentUser } from "../../services/session/AccountProvider";
 import { useToday } from "../../services/taps/useClock";
 import { sizes, spacing, useCompactLayout } from "../../theme";
-import { formatDate } from "../../utils";
+import { formatDate, getGreetingName } from "../../utils";
 import { NotificationBell } from "../notifications/NotificationBell";
 import { PickerChip } from "../picker/PickerChip";
 import { WorkplaceSwitcher } from "../workplaces/WorkplaceSwitcher";
@@ -15,10 +15,9 @@ import { WorkplaceSwitcher } from "../workplaces/WorkplaceSwitcher";
 export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
   const { displayName } = useCurrentUser();
-  const [firstName = displayName] = displayName.split(/\s+/);
   return (
     <Header
-      title={t("home.greeting", { name: firstName })}
+      title={t("home.greeting", { name: getGreetingName(displayName) })}
       leading={<Avatar name={displayName} size={52} />}
       status={<WorkplaceSwitcher />}
       trailing={<NotificationBell />}

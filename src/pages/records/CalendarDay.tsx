@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Pressable, Text } from "../../components";
+import { useLanguage } from "../../i18n/LanguageProvider";
 import {
   type Colors,
   COMPACT_MAX_FONT_SCALE,
@@ -41,6 +42,8 @@ export function CalendarDay({
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const isCompact = useCompactLayout();
+  // "7시간 30분" does not fit on one line at any width.
+  const isStacked = useLanguage() === "ko" || isCompact;
   const isFuture = date > today;
   const labelParts = [
     formatDate(date, "weekdayLong"),
@@ -67,7 +70,7 @@ export function CalendarDay({
       >
         {parseDate(date).getUTCDate()}
       </Text>
-      {minutes !== undefined && <DayDuration minutes={minutes} isStacked={isCompact} />}
+      {minutes !== undefined && <DayDuration minutes={minutes} isStacked={isStacked} />}
       {notice && <View style={[styles.dot, { backgroundColor: tones[notice.tone].text }]} />}
     </Pressable>
   );

@@ -1,5 +1,6 @@
 import { VerifyCodeScreen } from "../auth/VerifyCodeScreen";
 import { AppearanceScreen } from "./AppearanceScreen";
+import { LanguageScreen } from "./LanguageScreen";
 import { PasswordScreen } from "./PasswordScreen";
 import { ProfileScreen } from "./ProfileScreen";
 import { AccountSettingsScreen } from "./SettingsScreen";
@@ -10,4 +11,5 @@ export const settingsScreens = {
   Password: PasswordScreen,
   ConfirmIdentity: VerifyCodeScreen,
   Appearance: AppearanceScreen,
+  Language: LanguageScreen,
 };

@@ -16,6 +16,7 @@ import { renderApp } from "../../testing/renderApp";
 import { WorkplaceSwitcher } from "./WorkplaceSwitcher";
 
 jest.mock("expo-localization", () => ({
+  useLocales: () => undefined,
   getLocales: () => [{ languageCode: "en", regionCode: "KR", currencyCode: "KRW" }],
   getCalendars: () => [{ timeZone: "Asia/Seoul", uses24hourClock: true, firstWeekday: 1 }],
 }));
