@@ -18,6 +18,8 @@
         overflow: hidden;
         transform: translateZ(0);
         -webkit-font-smoothing: antialiased;
+        /* Korean wraps between words on a phone; see src/components/koreanText.ts. */
+        word-break: keep-all;
       }
       #root {
         display: flex;

@@ -4,9 +4,18 @@ import { chat } from "./chat";
 import { common } from "./common";
 import { contracts } from "./contracts";
 import { corrections } from "./corrections";
+import { documents } from "./documents";
 import { files } from "./files";
+import { home } from "./home";
 import { navigation } from "./navigation";
+import { notifications } from "./notifications";
+import { photos } from "./photos";
+import { picker } from "./picker";
+import { records } from "./records";
 import { settings } from "./settings";
+import { support } from "./support";
+import { team } from "./team";
+import { workplaces } from "./workplaces";
 
 export const ko = {
   api,
@@ -15,7 +24,16 @@ export const ko = {
   common,
   contracts,
   corrections,
+  documents,
   files,
+  home,
   navigation,
+  notifications,
+  photos,
+  picker,
+  records,
   settings,
+  support,
+  team,
+  workplaces,
 };

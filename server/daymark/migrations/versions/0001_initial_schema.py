@@ -31,7 +31,9 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column(
-            "language", sa.Enum("en", name="language", native_enum=False, length=40), nullable=False
+            "language",
+            sa.Enum("en", "ko", "es", name="language", native_enum=False, length=40),
+            nullable=False,
         ),
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
