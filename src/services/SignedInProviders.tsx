@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { SocketProvider } from "../api/SocketProvider";
 import { AccountLoadingScreen } from "../pages/auth/AccountLoadingScreen";
 import { ReminderScheduler } from "../pages/corrections/reminder/ReminderScheduler";
+import { LocalDataCleaner } from "../pages/privacy/LocalDataCleaner";
 import { ChatProvider } from "./chat/ChatProvider";
 import { NotificationsProvider } from "./notifications/NotificationsProvider";
 import { AccountProvider } from "./session/AccountProvider";
@@ -22,6 +23,7 @@ export function SignedInProviders({ children }: PropsWithChildren): ReactNode {
           <LanguageSync />
           <TapQueueProvider>
             <ReminderScheduler />
+            <LocalDataCleaner />
             <ChatProvider>
               <NotificationsProvider>{children}</NotificationsProvider>
             </ChatProvider>

@@ -56,7 +56,6 @@ export const chat = {
     jumpToUnread: "New messages",
     jumpToLatest: "Go to the latest message",
     readOnly: "{{name}} is no longer a member, so you can’t send messages here.",
-    locked: "You can’t send messages while your data deletion request is open.",
   },
   message: {
     label: "{{name}}, {{time}}: {{text}}",

@@ -8,7 +8,9 @@ import type { MessageResponse, ThreadResponse } from "../../../api/generated/typ
 import { Banner, ScreenFrame, screenStyles } from "../../../components";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useUnsentMessages } from "../../../services/chat/hooks";
-import { useCurrentUser, useMembership } from "../../../services/session/AccountProvider";
+import { useMembership } from "../../../services/session/AccountProvider";
+import { DeletionBanner } from "../../privacy/DeletionNotice";
+import { useIsAccountLocked } from "../../privacy/queries";
 import { Composer } from "./Composer";
 import { ConversationContext, type Overlay } from "./ConversationContext";
 import { MessageList, type MessageListHandle } from "./MessageList";
@@ -42,11 +44,12 @@ function SyncNotice({ failedSync }: Pick<ConversationProps, "failedSync">): Reac
   );
 }
 
-/** Returns why the user cannot write in `thread`, or null if they can. */
-function useReadOnlyReason(thread: ThreadResponse): string | null {
+/** Returns the notice that says why the user cannot write in `thread`, or null if they can. */
+function useReadOnlyNotice(thread: ThreadResponse): ReactNode {
   const { t } = useTranslation();
-  if (useCurrentUser().deletionRequestedAt) return t("chat.thread.locked");
-  return thread.isReadOnly ? t("chat.thread.readOnly", { name: thread.title }) : null;
+  if (useIsAccountLocked()) return <DeletionBanner />;
+  if (!thread.isReadOnly) return null;
+  return <Banner tone="info" message={t("chat.thread.readOnly", { name: thread.title })} />;
 }
 
 /** The message list, the composer and the sheets that a thread and a comment view share. */
@@ -65,7 +68,7 @@ export function Conversation({
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const markers = useReadMarker(thread, parentId, isAtEnd);
   const unsentMessages = useUnsentMessages(thread.id);
-  const readOnlyReason = useReadOnlyReason(thread);
+  const readOnlyNotice = useReadOnlyNotice(thread);
   const rows = buildTimeline({ messages, unsentMessages, ownId, parentId, ...markers });
   const isChannel = thread.type === "channel";
   const context = useMemo(
@@ -87,9 +90,7 @@ export function Conversation({
           </>
         }
         footer={
-          readOnlyReason ? (
-            <Banner tone="info" message={readOnlyReason} />
-          ) : (
+          readOnlyNotice ?? (
             <Composer
               threadId={thread.id}
               parentId={parentId}
