@@ -1,5 +1,6 @@
 """Runs the daily job at start-up and every hour, since 09:00 differs between workplaces."""
 
+import asyncio
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime, time
@@ -13,7 +14,8 @@ REMINDER_START_TIME = time(9)
 
 
 async def run_scheduled_job(runtime: Runtime) -> None:
-    await run_daily_job(runtime, REMINDER_START_TIME)
+    # APScheduler cancels its job at shutdown, which would lose a claimed but unsent email.
+    await asyncio.shield(runtime.start_task(run_daily_job(runtime, REMINDER_START_TIME)))
 
 
 @contextmanager
