@@ -14,6 +14,7 @@ from daymark.accounts.sessions import (
 )
 from daymark.core.context import Context
 from daymark.core.errors import NotFoundError, RuleViolationError
+from daymark.workplaces.access import MemberAccess, get_member_access
 from daymark.workplaces.errors import WorkplaceErrorCode
 from daymark.workplaces.models import Membership
 
@@ -67,3 +68,16 @@ async def authenticate_caller(
         # Either the session or the membership is missing; an outer join cannot be locked.
         auth_session = await authenticate_token(context, token)
     return Caller(auth_session.user, workplace_id, [membership for _, membership in rows])
+
+
+async def resolve_member_access(
+    context: Context, caller: Caller, membership_id: UUID | None
+) -> MemberAccess:
+    """Return the caller's access to the membership, which is by default their own."""
+    if membership_id is None:
+        member = caller.get_membership()
+        return MemberAccess(caller=member, subject=member)
+    access = await get_member_access(context, caller.user, membership_id)
+    if caller.workplace_id not in (None, access.subject.workplace_id):
+        raise NotFoundError("membership", membership_id)
+    return access

@@ -7,14 +7,22 @@ from fastapi import Depends, Path, Query
 
 from daymark.accounts.dependencies import Credentials, CurrentUser, get_token
 from daymark.core.context import RequestContext
-from daymark.core.errors import NotFoundError
 from daymark.workplaces import access
 from daymark.workplaces.access import MemberAccess
-from daymark.workplaces.callers import Caller, authenticate_caller
+from daymark.workplaces.callers import Caller, authenticate_caller, resolve_member_access
 from daymark.workplaces.models import Membership
 
 WorkplaceIdQuery = Annotated[UUID | None, Query(alias="workplaceId")]
 MembershipIdQuery = Annotated[UUID | None, Query(alias="membershipId")]
+
+
+async def get_current_caller(
+    context: RequestContext, credentials: Credentials, workplace_id: WorkplaceIdQuery = None
+) -> Caller:
+    return await authenticate_caller(context, get_token(credentials), workplace_id)
+
+
+CurrentCaller = Annotated[Caller, Depends(get_current_caller)]
 
 
 async def get_locked_caller(
@@ -27,10 +35,7 @@ LockedCaller = Annotated[Caller, Depends(get_locked_caller)]
 """The caller, whose membership is locked until the commit."""
 
 
-async def get_current_member(
-    context: RequestContext, credentials: Credentials, workplace_id: WorkplaceIdQuery = None
-) -> Membership:
-    caller = await authenticate_caller(context, get_token(credentials), workplace_id)
+async def get_current_member(caller: CurrentCaller) -> Membership:
     return caller.get_membership()
 
 
@@ -54,23 +59,13 @@ async def get_admin(member: CurrentMember) -> Membership:
 Admin = Annotated[Membership, Depends(get_admin)]
 
 
-async def resolve_member_access(
-    context: RequestContext,
-    credentials: Credentials,
-    workplace_id: WorkplaceIdQuery = None,
-    membership_id: MembershipIdQuery = None,
+async def get_queried_member_access(
+    context: RequestContext, caller: CurrentCaller, membership_id: MembershipIdQuery = None
 ) -> MemberAccess:
-    caller = await authenticate_caller(context, get_token(credentials), workplace_id)
-    if membership_id is None:
-        member = caller.get_membership()
-        return MemberAccess(caller=member, subject=member)
-    member_access = await access.get_member_access(context, caller.user, membership_id)
-    if workplace_id not in (None, member_access.subject.workplace_id):
-        raise NotFoundError("membership", membership_id)
-    return member_access
+    return await resolve_member_access(context, caller, membership_id)
 
 
-QueriedMember = Annotated[MemberAccess, Depends(resolve_member_access)]
+QueriedMember = Annotated[MemberAccess, Depends(get_queried_member_access)]
 """The member that the `membershipId` query parameter names; by default the caller."""
 
 

@@ -2,11 +2,9 @@
 
 from dataclasses import dataclass, replace
 from datetime import datetime
-from uuid import UUID
 
 from sqlalchemy import exists, select
 
-from daymark.accounts.models import User
 from daymark.attendance.corrections.errors import CorrectionErrorCode
 from daymark.attendance.corrections.local_times import is_minute_of, resolve_timestamp
 from daymark.attendance.corrections.models import CorrectionRequest, CorrectionType
@@ -17,8 +15,8 @@ from daymark.attendance.models import Shift
 from daymark.core.context import Context
 from daymark.core.errors import ConflictError, CoreErrorCode, NotFoundError, RuleViolationError
 from daymark.workplaces.access import MemberAccess, find_member_access
+from daymark.workplaces.callers import Caller, resolve_member_access
 from daymark.workplaces.closed_months import MonthClosedError, find_closed_month
-from daymark.workplaces.dependencies import resolve_member_access
 from daymark.workplaces.models import ClosedMonth, Membership, Workplace
 
 
@@ -32,18 +30,18 @@ class CheckedProposal:
 
 
 async def get_proposal_access(
-    context: Context, user: User, workplace_id: UUID | None, proposal: CorrectionProposal
+    context: Context, caller: Caller, proposal: CorrectionProposal
 ) -> MemberAccess:
     if proposal.shift_id is None:
-        return await resolve_member_access(context, user, workplace_id, proposal.membership_id)
+        return await resolve_member_access(context, caller, proposal.membership_id)
     owner_id = await context.session.scalar(
         select(Shift.membership_id).where(Shift.id == proposal.shift_id)
     )
-    access = await find_member_access(context, user, owner_id) if owner_id else None
+    access = await find_member_access(context, caller.user, owner_id) if owner_id else None
     if (
         access is None
         or proposal.membership_id not in (None, access.subject.id)
-        or workplace_id not in (None, access.subject.workplace_id)
+        or caller.workplace_id not in (None, access.subject.workplace_id)
     ):
         raise NotFoundError("shift", proposal.shift_id)
     return access

@@ -21,7 +21,11 @@ from daymark.attendance.corrections.schemas import (
 from daymark.core.context import RequestContext
 from daymark.core.dates import parse_month
 from daymark.core.schemas import Month, Page
-from daymark.workplaces.dependencies import CurrentMember, QueriedMember, WorkplaceIdQuery
+from daymark.workplaces.dependencies import (
+    CurrentCaller,
+    CurrentMember,
+    QueriedMember,
+)
 
 router = APIRouter(tags=["corrections"])
 
@@ -30,26 +34,20 @@ CorrectionId = Annotated[UUID, Path(alias="correctionId")]
 
 @router.post("/corrections", status_code=201, dependencies=[UNLOCKED_ACCOUNT])
 async def create_correction(
-    body: CorrectionCreation,
-    context: RequestContext,
-    user: CurrentUser,
-    workplace_id: WorkplaceIdQuery = None,
+    body: CorrectionCreation, context: RequestContext, caller: CurrentCaller
 ) -> CorrectionResponse:
     """File a pending request. If its shift is open, that shift ends now."""
-    access = await proposals.get_proposal_access(context, user, workplace_id, body)
+    access = await proposals.get_proposal_access(context, caller, body)
     correction = await filing.file_correction(context, access, body)
     return build_correction_response(correction, await load_viewer(context, access.caller))
 
 
 @router.post("/corrections/preview")
 async def preview_correction(
-    body: CorrectionProposal,
-    context: RequestContext,
-    user: CurrentUser,
-    workplace_id: WorkplaceIdQuery = None,
+    body: CorrectionProposal, context: RequestContext, caller: CurrentCaller
 ) -> CorrectionPreviewResponse:
     """Resolve and check the times as filing would, and store nothing."""
-    access = await proposals.get_proposal_access(context, user, workplace_id, body)
+    access = await proposals.get_proposal_access(context, caller, body)
     proposal = await proposals.check_proposal(context, access, body)
     return build_preview_response(proposal, access.subject.workplace, context.now)
 
