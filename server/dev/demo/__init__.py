@@ -29,9 +29,9 @@ FEATURE_LOADERS = [
     load_contracts,
     load_documents,
     load_food,
+    load_privacy,
     load_payroll,
     load_support,
-    load_privacy,
     mark_old_notifications_read,
 ]
 

@@ -14,6 +14,7 @@ import { NotificationSettingsRow } from "../notifications/NotificationSettingsRo
 import { DeletionBanner } from "../privacy/DeletionNotice";
 import { useIsAccountLocked } from "../privacy/queries";
 import { WorkplaceMenu } from "../team/WorkplaceMenu";
+import { LanguageSettingsRow } from "./LanguageScreen";
 import { ProfileSummary } from "./ProfileSummary";
 import { SignOutRows } from "./SignOutRows";
 
@@ -79,6 +80,7 @@ function SettingsMenu(): ReactNode {
           value={t(`settings.appearance.${preference}`)}
           onPress={() => navigation.navigate("Appearance")}
         />
+        <LanguageSettingsRow />
       </RowGroup>
 
       {membership && <WorkplaceMenu />}
