@@ -10,6 +10,7 @@ import {
   enterText,
   getButton,
   getSocket,
+  renderScreen,
   setOnline,
 } from "../../testing";
 import { createMessage, createMessages, createTombstone } from "../../testing/chatFactories";
@@ -177,6 +178,19 @@ it("sends a read marker from an offline visit once connected", async () => {
 
   FakeSocket.isReachable = true;
   act(() => void getSocket().connect());
+
+  await waitFor(() => expect(server.readSequenceNumber).toBe(2));
+});
+
+it("sends a read marker from an offline visit after a restart", async () => {
+  const server = new FakeChatServer(createMessages(1, 2));
+  FakeSocket.isReachable = false;
+  await renderThread();
+  await screen.findByText("m2");
+  screen.unmount();
+
+  FakeSocket.isReachable = true;
+  await renderScreen(<></>);
 
   await waitFor(() => expect(server.readSequenceNumber).toBe(2));
 });

@@ -13,7 +13,7 @@ import { HistoryLoader } from "./HistoryLoader";
 import { HistoryStore } from "./HistoryStore";
 import { OUTBOX_STORE } from "./outbox";
 import { OutboxSender } from "./OutboxSender";
-import { ReadMarkerSender } from "./ReadMarkerSender";
+import { READ_MARKER_STORE, ReadMarkerSender } from "./ReadMarkerSender";
 import { useChatEvents, useHistoryPrefetch } from "./useChatEvents";
 import { useMessageBanners } from "./useMessageBanners";
 
@@ -26,6 +26,7 @@ function useChatInstance(): Chat {
   const uploadImage = useUploadImage();
   const outboxStore = useUserStore(OUTBOX_STORE);
   const drafts = useUserStore(DRAFT_STORE);
+  const readMarkerStore = useUserStore(READ_MARKER_STORE);
 
   const [chat] = useState((): Chat => {
     const histories = new HistoryStore(queryClient, {
@@ -43,7 +44,8 @@ function useChatInstance(): Chat {
       deletePhoto: (photo) => photoPicker.deletePhoto(photo),
     });
     const loader = new HistoryLoader(histories, socket, token);
-    return { histories, loader, outbox, drafts, readMarkers: new ReadMarkerSender(socket) };
+    const readMarkers = new ReadMarkerSender(readMarkerStore, socket);
+    return { histories, loader, outbox, drafts, readMarkers };
   });
   return chat;
 }
@@ -53,6 +55,8 @@ function ChatEffects({ chat }: { chat: Chat }): ReactNode {
   useHistoryPrefetch(chat);
   useMessageBanners();
   useEffect(() => chat.outbox.start(), [chat]);
+  // The socket may have connected before this component mounted.
+  useEffect(() => void chat.readMarkers.flush(), [chat]);
   return null;
 }
 

@@ -29,7 +29,7 @@ export function useChatEvents(chat: Chat): void {
 
   useSocketEvent("connect", () => {
     void outbox.flush();
-    readMarkers.flush();
+    void readMarkers.flush();
     // Also at the first connection: the lists may have been fetched before it.
     refetchThreadLists(queryClient);
   });
