@@ -14,6 +14,7 @@ export class FakeNotifications implements Notifications {
   initialResponse: NotificationData | null = null;
   channelName: string | null = null;
   badgeCount = 0;
+  dismissAllCount = 0;
   readonly scheduledNotifications = new Map<string, LocalNotification>();
   private readonly responseListeners = new Set<(data: NotificationData) => void>();
 
@@ -62,5 +63,9 @@ export class FakeNotifications implements Notifications {
 
   async cancelNotification(id: string): Promise<void> {
     this.scheduledNotifications.delete(id);
+  }
+
+  async dismissAll(): Promise<void> {
+    this.dismissAllCount += 1;
   }
 }

@@ -1,5 +1,6 @@
-import { createContext, useContext, type ComponentType, type ReactNode } from "react";
+import { createContext, type ComponentType, type ReactNode } from "react";
 
+import { useRequiredContext } from "../hooks/useRequiredContext";
 import type { DateTimePickerProps } from "./interfaces/dateTimePicker";
 import type { AuthenticatedImageProps, ImageCache } from "./interfaces/images";
 import type { Notifications } from "./interfaces/notifications";
@@ -36,9 +37,5 @@ export function DeviceProvider({ adapters, children }: DeviceProviderProps): Rea
 }
 
 export function useDevice(): DeviceAdapters {
-  const adapters = useContext(DeviceContext);
-  if (adapters === null) {
-    throw new Error("useDevice must be called inside a DeviceProvider");
-  }
-  return adapters;
+  return useRequiredContext(DeviceContext, "DeviceProvider");
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { useTheme } from "../../theme";
+import { getLocale } from "../../utils";
 import type { DateTimePickerProps } from "../interfaces/dateTimePicker";
 import { PickerSheet } from "../PickerSheet";
 import { createNativeValueProps, formatNativeValue } from "./pickerValues";
@@ -18,6 +19,8 @@ export function IosDateTimePicker(props: DateTimePickerProps): ReactNode {
           {...createNativeValueProps({ ...props, value: selection })}
           mode={mode}
           display={mode === "date" ? "inline" : "spinner"}
+          // The calendar follows the app's language. A locale would override the 24-hour setting.
+          locale={mode === "date" ? getLocale() : undefined}
           accentColor={colors.primary}
           themeVariant={scheme}
           style={styles.picker}

@@ -44,6 +44,16 @@ it("reports the start and the end of a stroke", () => {
   expect(events).toEqual(["start", "end"]);
 });
 
+it("reports the end of a stroke that the system cancels", () => {
+  const onStrokeEnd = jest.fn();
+  renderPad({ onStrokeEnd });
+  postMessage("BEGIN");
+
+  fireEvent(screen.getByTestId("web-view"), "touchCancel");
+
+  expect(onStrokeEnd).toHaveBeenCalledTimes(1);
+});
+
 it("reads the drawing as a PNG data URL", async () => {
   const png = renderPad().readPng();
 

@@ -36,7 +36,13 @@ export function SignaturePad({
   }
 
   return (
-    <View accessibilityLabel={accessibilityLabel} style={styles.pad}>
+    <View
+      accessibilityLabel={accessibilityLabel}
+      // The page reports no end for a stroke that a scroll or a system gesture takes over.
+      onTouchEnd={onStrokeEnd}
+      onTouchCancel={onStrokeEnd}
+      style={styles.pad}
+    >
       <SignatureCanvas
         ref={canvas}
         penColor={inkColor}

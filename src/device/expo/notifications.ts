@@ -96,4 +96,6 @@ export const notifications: Notifications = {
   },
 
   cancelNotification: (id) => ExpoNotifications.cancelScheduledNotificationAsync(id),
+
+  dismissAll: () => ExpoNotifications.dismissAllNotificationsAsync(),
 };

@@ -10,7 +10,7 @@ import {
   type PhotoPicker,
   type PickPhotosResult,
 } from "../interfaces/photoPicker";
-import { hasErrorCode } from "./errors";
+import { hasNativeErrorCode } from "./errors";
 
 const PHOTO_DIRECTORY_NAME = "photos";
 
@@ -75,7 +75,7 @@ async function takePhoto(): Promise<PickPhotosResult> {
     return await importResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS), 1);
   } catch (error) {
     // Android 9 and older also ask for storage access, when the camera launches.
-    if (hasErrorCode(error, "ERR_USER_REJECTED_PERMISSIONS")) {
+    if (hasNativeErrorCode(error, "ERR_USER_REJECTED_PERMISSIONS")) {
       return { status: "denied" };
     }
     throw error;

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 
 import type { SecureStorage } from "../interfaces/secureStorage";
@@ -6,8 +7,23 @@ import type { SecureStorage } from "../interfaces/secureStorage";
 // another phone from a backup.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+/** The iOS keychain survives an uninstall. An item without its AsyncStorage marker predates one. */
+function getMarkerKey(key: string): string {
+  return `secureItem:${key}`;
+}
+
 export const secureStorage: SecureStorage = {
-  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
-  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  async getItem(key) {
+    const isFromThisInstallation = (await AsyncStorage.getItem(getMarkerKey(key))) !== null;
+    if (isFromThisInstallation) return SecureStore.getItemAsync(key, OPTIONS);
+    await SecureStore.deleteItemAsync(key, OPTIONS);
+    return null;
+  },
+
+  async setItem(key, value) {
+    await AsyncStorage.setItem(getMarkerKey(key), "1");
+    await SecureStore.setItemAsync(key, value, OPTIONS);
+  },
+
   removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
 };

@@ -4,7 +4,7 @@ import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
 import type { RemoteFile, Sharing } from "../interfaces/sharing";
-import { hasErrorCode } from "./errors";
+import { hasNativeErrorCode } from "./errors";
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
@@ -45,7 +45,7 @@ export const sharing: Sharing = {
       await printAsync({ uri: file.uri });
     } catch (error) {
       // iOS rejects when the user closes the preview without printing.
-      if (!hasErrorCode(error, "ERR_PRINT_INCOMPLETE")) {
+      if (!hasNativeErrorCode(error, "ERR_PRINT_INCOMPLETE")) {
         throw error;
       }
     }

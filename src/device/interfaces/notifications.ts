@@ -35,4 +35,6 @@ export interface Notifications {
   consumeInitialResponse(): NotificationData | null;
   scheduleNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
+  /** Removes the delivered notifications from the system tray. */
+  dismissAll(): Promise<void>;
 }

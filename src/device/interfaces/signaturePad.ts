@@ -12,5 +12,6 @@ export interface SignaturePadProps {
   accessibilityLabel: string;
   inkColor: string;
   onStrokeStart?: () => void;
+  /** May be called more than once for a stroke. */
   onStrokeEnd?: () => void;
 }

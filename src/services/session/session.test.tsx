@@ -117,6 +117,14 @@ it("clears cached data and closes the socket at sign-out", async () => {
   expect(getSocket().connected).toBe(false);
 });
 
+it("removes the user's notifications from the system tray at sign-out", async () => {
+  const { user, adapters } = await renderSession();
+
+  await user.press(getButton("Sign out"));
+
+  await waitFor(() => expect(adapters.notifications.dismissAllCount).toBe(1));
+});
+
 it("signs out offline and revokes the token when the network returns", async () => {
   const requests = mockApi("POST /auth/signout");
   const { user, adapters } = await renderSession();

@@ -63,6 +63,7 @@ export function createSessionStore(device: DeviceAdapters, apiUrl: string): Stor
         device.imageCache.clear(),
         device.sharing.deleteLocalCopies(),
         device.notifications.setBadgeCount(0),
+        device.notifications.dismissAll(),
       ]);
     }
 
