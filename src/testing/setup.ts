@@ -2,7 +2,7 @@ import "../i18n";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 
 import { fakeNetwork } from "./FakeNetwork";
 import { FakeSocket } from "./FakeSocket";
@@ -20,5 +20,9 @@ beforeEach(async () => {
   focusManager.setFocused(true);
   await AsyncStorage.clear();
 });
+
+// The library's own cleanup yields to the event loop first, which lets timers and responses update
+// the finished test's tree outside `act`. Importing from "pure" registers this hook ahead of it.
+afterEach(cleanupAsync);
 
 afterAll(() => mockServer.close());

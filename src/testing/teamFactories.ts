@@ -30,7 +30,7 @@ export const OWN_MEMBER = createMember({
   isCreator: true,
 });
 
-export const ROSTER_TIME = "2027-01-20T12:37:00-05:00";
+const ROSTER_TIME = "2027-01-20T12:37:00-05:00";
 
 export function createRosterShift(overrides: Partial<ShiftResponse> = {}): ShiftResponse {
   return {
