@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, useCompactLayout, useTheme, type Tone } from "../theme";
+import { AlertText } from "./AlertText";
 import type { Action } from "./SectionTitle";
 import { Text } from "./Text";
 import { TextLink } from "./TextLink";
@@ -28,6 +29,7 @@ export function Banner({
   const { text, tint } = useTheme().tones[tone];
   const isCompact = useCompactLayout();
   const isActionStacked = isCompact || (action?.label.length ?? 0) > MAX_INLINE_ACTION_LENGTH;
+  const MessageText = tone === "danger" ? AlertText : Text;
   return (
     <View style={[styles.banner, { backgroundColor: tint }]}>
       <BannerIcon size={20} color={text} />
@@ -37,15 +39,9 @@ export function Banner({
             {title}
           </Text>
         ) : null}
-        <Text
-          role={tone === "danger" ? "alert" : undefined}
-          aria-live="polite"
-          variant="meta"
-          weight={title ? "medium" : "semibold"}
-          color={tone}
-        >
+        <MessageText variant="meta" weight={title ? "medium" : "semibold"} color={tone}>
           {message}
-        </Text>
+        </MessageText>
         {action && isActionStacked && (
           <TextLink {...action} color={tone} style={styles.stackedAction} />
         )}

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 
 import { createStyles, radii, sizes, spacing } from "../theme";
+import { AlertText } from "./AlertText";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
 
@@ -57,9 +58,9 @@ export function Field({
 
 export function FieldError({ message }: { message: string }): ReactNode {
   return (
-    <Text role="alert" aria-live="polite" variant="meta" color="danger">
+    <AlertText variant="meta" color="danger">
       {message}
-    </Text>
+    </AlertText>
   );
 }
 

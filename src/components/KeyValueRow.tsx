@@ -14,7 +14,7 @@ interface KeyValueRowProps {
 /** A label and its value. A value that does not fit beside the label moves under it. */
 export function KeyValueRow({ label, value, previousValue }: KeyValueRowProps): ReactNode {
   return (
-    <RowContainer style={styles.row}>
+    <RowContainer accessible style={styles.row}>
       <Text variant="label" weight="medium" color="secondary" style={styles.text}>
         {label}
       </Text>

@@ -87,8 +87,10 @@ export function ListRow({
   ...containerProps
 }: ListRowProps): ReactNode {
   const content = { title, subtitle, subtitleLines, icon, tone, leading, value, status, trailing };
+  // Screen readers read the row as one element, unless that would hide a button in `trailing`.
+  const isAccessible = containerProps.onPress !== undefined || !trailing;
   return (
-    <RowContainer {...containerProps}>
+    <RowContainer accessible={isAccessible} {...containerProps}>
       <View style={styles.fill}>
         <RowContent {...content} />
       </View>

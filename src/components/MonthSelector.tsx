@@ -1,7 +1,7 @@
 import { ArrowLeft2, ArrowRight2 } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 
 import { addMonths, formatMonth } from "../utils";
 import { playHaptic } from "./haptics";
@@ -26,8 +26,10 @@ export function MonthSelector({
   const { t } = useTranslation();
 
   function shiftMonth(monthCount: number): void {
+    const nextMonth = addMonths(month, monthCount);
     playHaptic("selection");
-    onChange(addMonths(month, monthCount));
+    AccessibilityInfo.announceForAccessibility(formatMonth(nextMonth));
+    onChange(nextMonth);
   }
 
   return (
@@ -39,7 +41,7 @@ export function MonthSelector({
         disabled={minMonth !== undefined && month <= minMonth}
         onPress={() => shiftMonth(-1)}
       />
-      <Text role="heading" aria-live="polite" variant="heading" align="center" style={styles.title}>
+      <Text role="heading" variant="heading" align="center" style={styles.title}>
         {formatMonth(month)}
       </Text>
       <IconButton

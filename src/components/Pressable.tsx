@@ -4,6 +4,7 @@ import {
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from "react-native";
 
@@ -12,7 +13,6 @@ import { useReduceMotion } from "../theme";
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 
 const PRESSED_SCALE = 0.97;
-const PRESSED_OPACITY = 0.6;
 
 export interface PressableProps extends Omit<NativePressableProps, "style" | "children"> {
   children?: ReactNode;
@@ -29,35 +29,32 @@ export function Pressable({
   onPressOut,
   ...props
 }: PressableProps): ReactNode {
-  const [progress] = useState(() => new Animated.Value(0));
+  const [scale] = useState(() => new Animated.Value(1));
+  const [isDimmed, setIsDimmed] = useState(false);
   const isScaled = !useReduceMotion() && feedback === "scale";
 
-  function animateTo(toValue: number): void {
-    Animated.spring(progress, { toValue, speed: 50, bounciness: 0, useNativeDriver: true }).start();
+  function showFeedback(isPressed: boolean): void {
+    // Once the native driver has set a view's opacity, iOS ignores the opacity of a disabled style.
+    if (!isScaled) return setIsDimmed(isPressed);
+    const toValue = isPressed ? PRESSED_SCALE : 1;
+    Animated.spring(scale, { toValue, speed: 50, bounciness: 0, useNativeDriver: true }).start();
   }
-
-  const pressedValue = progress.interpolate({
-    inputRange: [0, 1],
-    outputRange: [1, isScaled ? PRESSED_SCALE : PRESSED_OPACITY],
-  });
 
   return (
     <AnimatedPressable
       role="button"
       onPressIn={(event) => {
-        animateTo(1);
+        showFeedback(true);
         onPressIn?.(event);
       }}
       onPressOut={(event) => {
-        animateTo(0);
+        showFeedback(false);
         onPressOut?.(event);
       }}
-      style={[
-        !props.disabled &&
-          (isScaled ? { transform: [{ scale: pressedValue }] } : { opacity: pressedValue }),
-        style,
-      ]}
+      style={[isScaled && { transform: [{ scale }] }, isDimmed && styles.dimmed, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ dimmed: { opacity: 0.6 } });

@@ -8,6 +8,7 @@ import { RowGroupContext } from "./RowGroup";
 
 export type RowContainerProps = Pick<
   PressableProps,
+  | "accessible"
   | "children"
   | "style"
   | "role"
@@ -31,9 +32,9 @@ export function RowContainer({ onPress, style, ...props }: RowContainerProps): R
   ];
 
   if (!onPress) {
-    const { children, testID } = props;
+    const { accessible, children, testID } = props;
     return (
-      <View testID={testID} style={rowStyle}>
+      <View accessible={accessible} testID={testID} style={rowStyle}>
         {children}
       </View>
     );

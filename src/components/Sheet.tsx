@@ -1,6 +1,4 @@
-import { Add } from "iconsax-react-nativejs";
 import { memo, useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import {
   Animated,
   Modal,
@@ -14,11 +12,12 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, radii, sizes, spacing, useReduceMotion } from "../theme";
-import { IconButton } from "./IconButton";
+import { CloseButton } from "./CloseButton";
 import { useBottomInset } from "./ScreenFrame";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
 import { ModalToastHost } from "./Toast";
+import { useModalLifecycle } from "./useModalLifecycle";
 
 export interface SheetProps extends PropsWithChildren {
   visible: boolean;
@@ -39,6 +38,7 @@ export function Sheet({ visible, onDismiss, ...panelProps }: SheetProps): ReactN
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  useModalLifecycle(visible, panelProps.onClose);
   return (
     <Modal
       aria-label={panelProps.title}
@@ -75,7 +75,6 @@ function SheetPanel({
   onClose,
   children,
 }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useBottomInset();
   const { height } = useWindowDimensions();
@@ -114,13 +113,7 @@ function SheetPanel({
         <Text role="heading" variant="heading" style={styles.fill}>
           {title}
         </Text>
-        <IconButton
-          variant="neutral"
-          icon={Add}
-          label={t("common.close")}
-          onPress={onClose}
-          style={styles.closeButton}
-        />
+        <CloseButton variant="neutral" onPress={onClose} />
       </Row>
       {fullHeight ? (
         <View style={[styles.content, styles.fill]}>{content}</View>
@@ -170,8 +163,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  // Iconsax has no plain cross, so the plus icon is rotated.
-  closeButton: { transform: [{ rotate: "45deg" }] },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
 }));

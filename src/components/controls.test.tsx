@@ -1,6 +1,7 @@
 import { render, screen, userEvent } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
-import { Checkbox, Chip, MonthSelector, SegmentedControl, SwitchRow, TextField } from ".";
+import { Banner, Checkbox, Chip, MonthSelector, SegmentedControl, SwitchRow, TextField } from ".";
 
 const onChange = jest.fn();
 
@@ -55,4 +56,21 @@ it("reveals a password on request", async () => {
   await userEvent.press(screen.getByRole("button", { name: "Show password" }));
 
   expect(screen.getByLabelText("Password")).toHaveProp("secureTextEntry", false);
+});
+
+it.each([
+  ["a field's error", <TextField key="field" label="Name" error="Try again" />],
+  ["a danger banner", <Banner key="banner" tone="danger" message="Try again" />],
+])("announces %s to screen readers", (_description, element) => {
+  render(element);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Try again");
+});
+
+it("announces the month that a step selects", async () => {
+  render(<MonthSelector month="2027-01" onChange={onChange} />);
+
+  await userEvent.press(screen.getByRole("button", { name: "Previous month" }));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("December 2026");
 });

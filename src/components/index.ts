@@ -1,4 +1,5 @@
 export * from "./ActionSheet";
+export * from "./AlertText";
 export * from "./Avatar";
 export * from "./Badge";
 export * from "./Banner";

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { RefreshControl, StyleSheet, type ScrollViewProps } from "react-native";
 
-import { useIsOnline } from "../hooks/useIsOnline";
 import { spacing, useTheme } from "../theme";
 import { screenStyles, useBottomClearance } from "./ScreenFrame";
 
@@ -14,7 +13,6 @@ export function useScreenScrollProps(
 ): ScrollViewProps {
   const { colors } = useTheme();
   const bottomClearance = useBottomClearance();
-  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshContent(): Promise<void> {
@@ -38,8 +36,7 @@ export function useScreenScrollProps(
     ],
     refreshControl: onRefresh && (
       <RefreshControl
-        // An offline refetch is paused and does not settle until the phone reconnects.
-        refreshing={isRefreshing && isOnline}
+        refreshing={isRefreshing}
         onRefresh={() => void refreshContent()}
         tintColor={colors.primary}
         colors={[colors.primary]}

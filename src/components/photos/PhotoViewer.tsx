@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { Add, ArrowLeft2, ArrowRight2, GallerySlash } from "iconsax-react-nativejs";
+import { ArrowLeft2, ArrowRight2, GallerySlash } from "iconsax-react-nativejs";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, StyleSheet, View } from "react-native";
@@ -10,11 +10,14 @@ import { Gallery, type GalleryRefType, type VerticalPullOptions } from "react-na
 
 import { radii, spacing, themes, useReduceMotion } from "../../theme";
 import { ThemeContext } from "../../theme/useTheme";
+import { AlertText } from "../AlertText";
 import { Banner } from "../Banner";
+import { CloseButton } from "../CloseButton";
 import { IconButton } from "../IconButton";
 import { useBottomInset } from "../ScreenFrame";
 import { Row, Stack } from "../Stack";
 import { Text } from "../Text";
+import { useModalLifecycle } from "../useModalLifecycle";
 import { getPhotoId } from "./PhotoImage";
 import { PhotoViewerPage, type ViewerPhoto } from "./PhotoViewerPage";
 
@@ -34,6 +37,7 @@ export interface PhotoViewerProps {
 export function PhotoViewer({ initialIndex, ...props }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const isMotionReduced = useReduceMotion();
+  useModalLifecycle(initialIndex !== null, props.onClose);
   if (initialIndex === null) return null;
 
   return (
@@ -109,12 +113,7 @@ function ViewerContent({
             </Text>
           ) : null}
         </Stack>
-        <IconButton
-          icon={Add}
-          label={t("common.close")}
-          onPress={onClose}
-          style={styles.closeButton}
-        />
+        <CloseButton onPress={onClose} />
       </Row>
       <Stack style={[styles.footer, { bottom: bottomInset }]}>
         {failedIndexes.includes(index) && (
@@ -133,9 +132,9 @@ function ViewerContent({
               disabled={index === 0}
               onPress={() => galleryRef.current?.setIndex(index - 1)}
             />
-            <Text aria-live="polite" variant="label" tabular>
+            <AlertText role="none" variant="label" tabular>
               {t("photos.viewer.position", { number: index + 1, total: photos.length })}
-            </Text>
+            </AlertText>
             <IconButton
               icon={ArrowRight2}
               label={t("photos.viewer.next")}
@@ -161,8 +160,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     backgroundColor: themes.dark.colors.scrim,
   },
-  // Iconsax has no plain cross, so the plus icon is rotated.
-  closeButton: { transform: [{ rotate: "45deg" }] },
   footer: {
     position: "absolute",
     left: spacing.gutter,

@@ -73,7 +73,7 @@ export function UnsentStatus({ message }: { message: UnsentMessage }): ReactNode
         hitSlop={CAPTION_HIT_SLOP}
         onPress={() => retryMessage(message)}
       >
-        <Text aria-live="polite" variant="caption" weight="bold" color="danger">
+        <Text variant="caption" weight="bold" color="danger">
           {t("chat.message.notSent")}
         </Text>
       </Pressable>
