@@ -16,7 +16,6 @@ import { useTranslation } from "react-i18next";
 
 import { MessagesScreen } from "../pages/chat/MessagesScreen";
 import { useUnreadMessageCount } from "../pages/chat/useUnreadMessageCount";
-import { useDraftRecovery } from "../pages/documents/upload/useDraftRecovery";
 import { FilesScreen } from "../pages/files/FilesScreen";
 import { useFilesBadgeCount } from "../pages/files/useFilesBadgeCount";
 import { AdminHomeScreen } from "../pages/home/AdminHomeScreen";
@@ -27,6 +26,7 @@ import { SettingsScreen } from "../pages/settings/SettingsScreen";
 import { WorkersScreen } from "../pages/team/WorkersScreen";
 import { useIsActiveAdmin, useIsActiveMember, useIsWorkerOrInactive } from "./conditions";
 import { createTabIcon, TabBar } from "./tabBar";
+import { usePhotoRecovery } from "./usePhotoRecovery";
 
 function HomeTab(): ReactNode {
   return useIsActiveAdmin() ? <AdminHomeScreen /> : <HomeScreen />;
@@ -68,7 +68,7 @@ const TabNavigator = createBottomTabNavigator({
 
 export const Tabs = TabNavigator.with(function TabsWithLabels({ Navigator }) {
   const { t } = useTranslation();
-  useDraftRecovery();
+  usePhotoRecovery();
   const badgeCounts: Partial<Record<string, number>> = {
     Messages: useUnreadMessageCount(),
     Files: useFilesBadgeCount(),

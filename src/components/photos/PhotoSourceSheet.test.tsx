@@ -9,7 +9,16 @@ const onPick = jest.fn();
 function OpenSheet() {
   const [isVisible, setIsVisible] = useState(true);
   const onClose = () => setIsVisible(false);
-  return <PhotoSourceSheet visible={isVisible} onClose={onClose} onPick={onPick} maxCount={2} />;
+  return (
+    <PhotoSourceSheet
+      visible={isVisible}
+      onClose={onClose}
+      target={{ type: "document", typeId: "type-1" }}
+      onBusyChange={jest.fn()}
+      onPick={onPick}
+      maxCount={2}
+    />
+  );
 }
 
 async function renderDeniedCamera() {

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type Photo, type PhotoSource, useDevice } from "../../device";
+import { type PhotoTarget, usePickPhotos } from "../../services/media";
 import { ActionSheet, type SheetAction } from "../ActionSheet";
 import { Banner } from "../Banner";
 import { showToast } from "../Toast";
@@ -10,6 +11,9 @@ import { showToast } from "../Toast";
 export interface PhotoSourceSheetProps {
   visible: boolean;
   onClose: () => void;
+  target: PhotoTarget;
+  /** True from the choice of a source until `onPick`: encoding the photos takes seconds. */
+  onBusyChange: (isBusy: boolean) => void;
   /** Receives at least one photo. The caller deletes each with `photoPicker.deletePhoto`. */
   onPick: (photos: Photo[]) => void;
   /** The most photos to select from the gallery. */
@@ -24,22 +28,27 @@ export interface PhotoSourceSheetProps {
 export function PhotoSourceSheet({
   visible,
   onClose,
+  target,
+  onBusyChange,
   onPick,
   maxCount = 1,
   title,
 }: PhotoSourceSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { photoPicker, systemSettings } = useDevice();
+  const { systemSettings } = useDevice();
+  const pickPhotos = usePickPhotos(target);
   const [isFallbackVisible, setIsFallbackVisible] = useState(false);
 
-  async function pickPhotos(source: PhotoSource): Promise<void> {
+  async function openPicker(source: PhotoSource): Promise<void> {
+    onBusyChange(true);
     try {
-      const result = await photoPicker.pickPhotos({ source, maxCount });
+      const result = await pickPhotos({ source, maxCount });
       if (result.status === "picked") onPick(result.photos);
       if (result.status === "denied") setIsFallbackVisible(true);
     } catch {
       showToast({ type: "error", title: t(`photos.source.${source}Failed`) });
     }
+    onBusyChange(false);
   }
 
   function openSystemSettings(): void {
@@ -50,12 +59,12 @@ export function PhotoSourceSheet({
   const cameraAction: SheetAction = {
     icon: Camera,
     label: t("photos.source.camera"),
-    onPress: () => void pickPhotos("camera"),
+    onPress: () => void openPicker("camera"),
   };
   const galleryAction: SheetAction = {
     icon: Gallery,
     label: t("photos.source.gallery"),
-    onPress: () => void pickPhotos("gallery"),
+    onPress: () => void openPicker("gallery"),
   };
   const sheetTitle = title ?? t("photos.source.title");
 

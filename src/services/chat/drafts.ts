@@ -32,6 +32,10 @@ export function joinDrafts(first: Draft, second: Draft): Draft {
   };
 }
 
+export function addDraftPhotos(drafts: Drafts, key: string, photos: Photo[]): Drafts {
+  return putDraft(drafts, key, joinDrafts(drafts[key] ?? EMPTY_DRAFT, { text: "", photos }));
+}
+
 /** A message holds one photo, so each photo is its own message and the last one has the text. */
 export function splitDraft({ text, photos }: Draft): { text: string; photo: Photo | null }[] {
   const leadingMessages = photos.slice(0, -1).map((photo) => ({ text: "", photo }));

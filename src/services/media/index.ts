@@ -1,3 +1,4 @@
 export * from "./mediaFiles";
 export * from "./uploadImage";
+export * from "./usePickPhotos";
 export * from "./useUploadImage";

@@ -35,6 +35,7 @@ export function Composer({ threadId, parentId, onSend }: ComposerProps): ReactNo
   const { id: senderId, workplace } = useMembership();
   const [draft, updateDraft] = useDraft(parentId ?? threadId);
   const [isSourceSheetVisible, setIsSourceSheetVisible] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
   const excessLength = countCodePoints(draft.text) - MAX_TEXT_LENGTH;
   const label = t(parentId ? "chat.composer.comment" : "chat.composer.message");
 
@@ -75,6 +76,7 @@ export function Composer({ threadId, parentId, onSend }: ComposerProps): ReactNo
           icon={Camera}
           label={t("chat.composer.addPhoto")}
           disabled={draft.photos.length >= MAX_PHOTO_COUNT}
+          busy={isPicking}
           onPress={() => setIsSourceSheetVisible(true)}
         />
         <TextInput
@@ -93,13 +95,15 @@ export function Composer({ threadId, parentId, onSend }: ComposerProps): ReactNo
           variant="primary"
           icon={Send2}
           label={t("chat.composer.send")}
-          disabled={isDraftEmpty(draft) || excessLength > 0}
+          disabled={isDraftEmpty(draft) || excessLength > 0 || isPicking}
           onPress={sendDraft}
         />
       </Row>
       <PhotoSourceSheet
         visible={isSourceSheetVisible}
         onClose={() => setIsSourceSheetVisible(false)}
+        target={{ type: "message", threadId, parentId }}
+        onBusyChange={setIsPicking}
         maxCount={MAX_PHOTO_COUNT - draft.photos.length}
         onPick={(photos) => updateDraft((current) => joinDrafts(current, { text: "", photos }))}
       />

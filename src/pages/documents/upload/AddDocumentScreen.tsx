@@ -105,7 +105,7 @@ function DraftForm({ requirement: { type, document }, today }: DraftFormProps): 
           {hasFailed && <UploadError upload={upload} />}
           <Button
             label={t(hasFailed ? "common.retry" : "documents.upload.submit")}
-            disabled={!hasPages}
+            disabled={!hasPages || editor.isPicking}
             busy={upload.isUploading}
             onPress={upload.startUpload}
           />

@@ -93,11 +93,6 @@ export function DraftPages(props: DraftPagesProps): ReactNode {
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const freePageCount = MAX_PAGE_COUNT - pages.length;
 
-  function openSourceSheet(): void {
-    editor.expectPhotos();
-    setIsSourceVisible(true);
-  }
-
   return (
     <>
       <PageGrid>
@@ -112,7 +107,11 @@ export function DraftPages(props: DraftPagesProps): ReactNode {
           </PageCard>
         ))}
         {freePageCount > 0 && !upload.isUploading && (
-          <AddZone isFirstPage={pages.length === 0} onPress={openSourceSheet} />
+          <AddZone
+            isFirstPage={pages.length === 0}
+            isBusy={editor.isPicking}
+            onPress={() => setIsSourceVisible(true)}
+          />
         )}
       </PageGrid>
       {freePageCount === 0 && (
@@ -121,6 +120,8 @@ export function DraftPages(props: DraftPagesProps): ReactNode {
       <PhotoSourceSheet
         visible={isSourceVisible}
         onClose={() => setIsSourceVisible(false)}
+        target={{ type: "document", typeId: editor.typeId }}
+        onBusyChange={editor.setIsPicking}
         maxCount={freePageCount}
         onPick={editor.addPhotos}
       />

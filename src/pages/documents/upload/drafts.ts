@@ -23,8 +23,6 @@ export interface Draft {
 
 export interface DraftData {
   draftsByTypeId: Record<string, Draft>;
-  /** The draft whose screen opened the photo picker, in case Android kills the app behind it. */
-  pickerTarget: { workplaceId: string; typeId: string } | null;
 }
 
 export type DraftStore = UserStore<DraftData>;
@@ -32,7 +30,7 @@ export type DraftStore = UserStore<DraftData>;
 export const DRAFT_STORE: UserStoreDefinition<DraftData> = {
   name: "documentDrafts",
   version: 1,
-  initialData: { draftsByTypeId: {}, pickerTarget: null },
+  initialData: { draftsByTypeId: {} },
 };
 
 const EMPTY_DRAFT: Draft = { pages: [], expiresAt: null, idempotencyKey: "" };
@@ -62,13 +60,6 @@ export function addPages(store: DraftStore, typeId: string, photos: Photo[]): Pr
   return updateDraft(store, typeId, ({ pages }) => ({
     pages: [...pages, ...newPages].slice(0, MAX_PAGE_COUNT),
   }));
-}
-
-export function setPickerTarget(
-  store: DraftStore,
-  pickerTarget: DraftData["pickerTarget"],
-): Promise<void> {
-  return store.update((data) => ({ ...data, pickerTarget }));
 }
 
 /** Removes the draft, and then the files of its photos. */

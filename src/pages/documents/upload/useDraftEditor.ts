@@ -1,16 +1,16 @@
-import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useState } from "react";
 
 import { showToast } from "../../../components";
 import { useDevice, type Photo } from "../../../device";
 import { i18n } from "../../../i18n";
-import { useMembership } from "../../../services/session/AccountProvider";
 import { useUserStore } from "../../../services/storage/UserStoreProvider";
-import { addPages, deleteDraft, DRAFT_STORE, setPickerTarget, updateDraft } from "./drafts";
+import { addPages, deleteDraft, DRAFT_STORE, updateDraft } from "./drafts";
 
 export interface DraftEditor {
-  /** Call it before the photo picker opens. */
-  expectPhotos: () => void;
+  typeId: string;
+  /** Picked photos are not in the draft yet, so an upload would leave them out. */
+  isPicking: boolean;
+  setIsPicking: (isPicking: boolean) => void;
   addPhotos: (photos: Photo[]) => void;
   movePhoto: (photo: Photo, newIndex: number) => void;
   removePhoto: (photo: Photo) => void;
@@ -18,26 +18,15 @@ export interface DraftEditor {
   discardDraft: () => void;
 }
 
-export function reportWriteFailure(write: Promise<unknown>): void {
+function reportWriteFailure(write: Promise<unknown>): void {
   write.catch(() => showToast({ type: "error", title: i18n.t("documents.draftSaveFailed") }));
 }
 
 /** The edits of the draft of `typeId`. Each is stored at once, and a failed write is shown. */
 export function useDraftEditor(typeId: string): DraftEditor {
-  const navigation = useNavigation();
-  const { workplaceId } = useMembership();
   const { photoPicker } = useDevice();
   const store = useUserStore(DRAFT_STORE);
-
-  // Not an unmount effect: Android also unmounts the app when it destroys it behind the camera.
-  useEffect(() => {
-    const clearPickerTarget = (): void => reportWriteFailure(setPickerTarget(store, null));
-    const unsubscribers = [
-      navigation.addListener("blur", clearPickerTarget),
-      navigation.addListener("beforeRemove", clearPickerTarget),
-    ];
-    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [navigation, store]);
+  const [isPicking, setIsPicking] = useState(false);
 
   function movePhoto({ fileName }: Photo, newIndex: number): Promise<void> {
     return updateDraft(store, typeId, ({ pages }) => {
@@ -57,7 +46,9 @@ export function useDraftEditor(typeId: string): DraftEditor {
   }
 
   return {
-    expectPhotos: () => reportWriteFailure(setPickerTarget(store, { workplaceId, typeId })),
+    typeId,
+    isPicking,
+    setIsPicking,
     addPhotos: (photos) => reportWriteFailure(addPages(store, typeId, photos)),
     movePhoto: (photo, newIndex) => reportWriteFailure(movePhoto(photo, newIndex)),
     removePhoto: (photo) => reportWriteFailure(removePhoto(photo)),
