@@ -5,11 +5,7 @@ import pytest
 from daymark.support.emails import send_inquiry_emails
 from tests.helpers.cli import run_cli
 from tests.helpers.clients import get_error
-
-
-async def send_inquiry(client, body="The app closes on start.", idempotency_key=None):
-    inquiry = {"idempotencyKey": idempotency_key or str(uuid4()), "category": "bug", "body": body}
-    return await client.post("/inquiries", json=inquiry)
+from tests.helpers.support import send_inquiry
 
 
 async def list_inquiries(client):
