@@ -5,6 +5,7 @@ from passlib.context import CryptContext
 from sqlalchemy import select
 
 from daymark.accounts.errors import AccountErrorCode
+from daymark.accounts.locks import lock_user
 from daymark.accounts.models import AuthSession, User
 from daymark.accounts.sessions import revoke_sessions
 from daymark.core.context import Context
@@ -37,9 +38,12 @@ async def authenticate_password(
     user = await context.session.scalar(select(User).where(User.email == email))
     password_hash = user.password_hash if user else None
     is_correct = await verify_password(context, email, client_ip, password, password_hash)
-    if user is None or not is_correct:
-        raise UnauthorizedError(AccountErrorCode.INVALID_CREDENTIALS, "email or password is wrong")
-    return user
+    if user is not None and is_correct:
+        # A password change during the hashing could not revoke the session that follows.
+        await lock_user(context, user)
+        if user.password_hash == password_hash:
+            return user
+    raise UnauthorizedError(AccountErrorCode.INVALID_CREDENTIALS, "email or password is wrong")
 
 
 async def require_reauthentication(

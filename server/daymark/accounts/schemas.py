@@ -10,7 +10,7 @@ from daymark.accounts.models import DevicePlatform
 from daymark.core.i18n import Language
 from daymark.core.schemas import Schema, Text, TypedCode
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
 # Passwords are not trimmed. NFC lets two keyboards produce the same bytes.
 Password = Annotated[
     str, Field(max_length=128), AfterValidator(partial(unicodedata.normalize, "NFC"))

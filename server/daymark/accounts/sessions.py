@@ -85,6 +85,8 @@ async def revoke_sessions(context: Context, *conditions: ColumnElement[bool]) ->
 async def register_device(
     context: Context, auth_session: AuthSession, token: str, platform: DevicePlatform
 ) -> None:
+    """A session is on one phone, so `token` replaces the session's earlier one."""
+    await context.session.execute(delete(Device).where(Device.session_id == auth_session.id))
     values = {"platform": platform, "session_id": auth_session.id}
     await context.session.execute(
         insert(Device)

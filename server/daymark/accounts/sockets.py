@@ -9,10 +9,10 @@ from pydantic import Field, ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from daymark.accounts.models import User
-from daymark.accounts.sessions import authenticate_token
+from daymark.accounts.sessions import authenticate_token, decode_session_id
 from daymark.core.context import Context, Runtime
 from daymark.core.error_handlers import convert_to_api_error
-from daymark.core.errors import InvalidInputError
+from daymark.core.errors import InvalidInputError, ServiceUnavailableError
 from daymark.core.realtime import get_session_room, get_user_room
 from daymark.core.schemas import Schema
 
@@ -58,22 +58,28 @@ def serve_sockets(runtime: Runtime, router: SocketRouter, list_rooms: RoomLister
     """A socket joins the rooms of its user and session, and those that `list_rooms` returns."""
     server = runtime.realtime.server
 
+    async def enter_rooms(socket_id: str, token: str) -> None:
+        """Enter a room before reading what it guards, so that no closing of it is missed."""
+        session_room = get_session_room(decode_session_id(runtime.settings.jwt_secret, token))
+        await server.enter_room(socket_id, session_room)
+        async with runtime.open_context() as context:
+            user = (await authenticate_token(context, token)).user
+            user_room = get_user_room(user.id)
+            await server.enter_room(socket_id, user_room)
+            for room in await list_rooms(context, user):
+                await server.enter_room(socket_id, room)
+        # Socket.IO cannot disconnect a socket in its handshake, so closing a room only empties it.
+        if not {session_room, user_room} <= set(server.rooms(socket_id)):
+            raise ServiceUnavailableError("the socket handshake")
+
     async def handle_connect(socket_id: str, environ: object, auth: object = None) -> None:
         try:
             token = parse_payload(Handshake, auth or {}).token
-            async with runtime.open_context() as context:
-                auth_session = await authenticate_token(context, token)
-                rooms = await list_rooms(context, auth_session.user)
+            await enter_rooms(socket_id, token)
         except Exception as error:
             body = convert_to_api_error(error).body
             raise SocketRefusedError(body.code, body.model_dump()) from None
         await server.save_session(socket_id, {"token": token})
-        for room in [
-            get_user_room(auth_session.user_id),
-            get_session_room(auth_session.id),
-            *rooms,
-        ]:
-            await server.enter_room(socket_id, room)
 
     async def handle_event(
         route: SocketRoute, socket_id: str, data: object = None

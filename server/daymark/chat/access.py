@@ -40,24 +40,24 @@ class ThreadMember:
 
 
 async def find_thread_access(
-    context: Context, user: User, thread_id: UUID, *, should_lock: bool = False
+    context: Context, user: User, thread_id: UUID, *, for_update: bool = False
 ) -> ThreadAccess | None:
     query = (
         select(Thread, Membership)
         .join(Membership, IS_THREAD_MEMBER)
         .where(Thread.id == thread_id, Membership.user_id == user.id)
     )
-    if should_lock:
+    if for_update:
         query = query.with_for_update(of=Thread, key_share=True)
     row = (await context.session.execute(query)).one_or_none()
     return ThreadAccess(*row) if row else None
 
 
 async def get_thread_access(
-    context: Context, user: User, thread_id: UUID, *, should_lock: bool = False
+    context: Context, user: User, thread_id: UUID, *, for_update: bool = False
 ) -> ThreadAccess:
-    """`should_lock` takes the thread's row lock until commit."""
-    access = await find_thread_access(context, user, thread_id, should_lock=should_lock)
+    """`for_update` takes the thread's row lock until commit."""
+    access = await find_thread_access(context, user, thread_id, for_update=for_update)
     if access is None:
         raise NotFoundError("thread", thread_id)
     return access

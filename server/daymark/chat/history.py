@@ -13,6 +13,7 @@ from daymark.chat.schemas import (
     build_message_response,
 )
 from daymark.core.context import Context
+from daymark.core.pagination import fetch_page
 from daymark.core.schemas import Page
 
 
@@ -46,19 +47,17 @@ async def list_messages(
 async def list_comments(
     context: Context, access: ThreadAccess, parent: Message, *, after: int, limit: int
 ) -> CommentPage:
-    result = await context.session.scalars(
+    query = (
         select(Message)
         .where(Message.parent_id == parent.id, Message.sequence_number > after)
         .order_by(Message.sequence_number)
-        .limit(limit + 1)
     )
-    comments = result.all()
+    comments, next_cursor = await fetch_page(context, query, limit, lambda row: row.sequence_number)
     workplace = access.member.workplace
-    items = [build_message_response(comment, workplace) for comment in comments[:limit]]
     return CommentPage(
         parent=build_message_response(parent, workplace),
-        items=items,
-        next_cursor=str(items[-1].sequence_number) if len(comments) > limit else None,
+        items=[build_message_response(comment, workplace) for comment in comments],
+        next_cursor=next_cursor,
     )
 
 

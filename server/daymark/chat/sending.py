@@ -30,7 +30,7 @@ SEND_LIMIT = RateLimit("message_send", max_attempts=300, window=timedelta(minute
 
 async def send_message(context: Context, user: User, request: SendRequest) -> MessageResponse:
     """Store, commit and deliver a message. A known `idempotencyKey` returns the stored one."""
-    access = await get_thread_access(context, user, request.thread_id, should_lock=True)
+    access = await get_thread_access(context, user, request.thread_id, for_update=True)
     stored_message = await context.session.scalar(
         select(Message).filter_by(
             sender_id=access.member.id, idempotency_key=request.idempotency_key

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
+from daymark.accounts.locks import lock_user
 from daymark.accounts.models import User
 from daymark.core.context import Context
 from daymark.core.errors import NotFoundError, RuleViolationError
@@ -20,6 +21,7 @@ async def list_food_options(context: Context, user: User) -> list[FoodOption]:
 
 
 async def create_food_option(context: Context, user: User, label: str) -> FoodOption:
+    await lock_user(context, user)
     if len(await list_food_options(context, user)) >= MAX_FOOD_OPTIONS:
         raise RuleViolationError(
             FoodErrorCode.TOO_MANY_FOOD_OPTIONS,

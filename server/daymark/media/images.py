@@ -11,6 +11,8 @@ from daymark.core.errors import PayloadTooLargeError, UnsupportedMediaTypeError
 from daymark.media.errors import MediaErrorCode
 
 MAX_PIXEL_COUNT = 64_000_000
+# JPEG's own maximum. Row pointers and resampling kernels grow with a side, not with the area.
+MAX_SIDE_PIXELS = 65_500
 THUMBNAIL_SIZE = (720, 720)
 JPEG_QUALITY = 85
 FORMAT_BY_SIGNATURE = {b"\xff\xd8\xff": "JPEG", b"\x89PNG\r\n\x1a\n": "PNG"}
@@ -52,13 +54,14 @@ def decode_image(content: bytes, image_format: str) -> Image.Image:
     try:
         # This reads the header only, so the size is checked before any pixel is allocated.
         image = Image.open(BytesIO(content), formats=[image_format])
-        if image.width * image.height > MAX_PIXEL_COUNT:
+        if image.width * image.height > MAX_PIXEL_COUNT or max(image.size) > MAX_SIDE_PIXELS:
             raise Image.DecompressionBombError
         image.load()
         orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
     except Image.DecompressionBombError:
         raise PayloadTooLargeError(
-            MediaErrorCode.TOO_MANY_PIXELS, f"file must have at most {MAX_PIXEL_COUNT} pixels"
+            MediaErrorCode.TOO_MANY_PIXELS,
+            f"file must have at most {MAX_PIXEL_COUNT} pixels, and {MAX_SIDE_PIXELS} on a side",
         ) from None
     except Exception as error:
         # Pillow's parsers raise many built-in classes, from OSError to IndexError.

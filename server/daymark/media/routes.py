@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response, UploadFile
 
-from daymark.accounts.dependencies import CurrentUser
+from daymark.accounts.dependencies import UNLOCKED_ACCOUNT, CurrentUser
 from daymark.core.context import RequestContext
 from daymark.core.errors import CoreErrorCode, PayloadTooLargeError
 from daymark.core.rate_limits import RateLimit, count_attempt
@@ -27,7 +27,10 @@ router = APIRouter(tags=["media"])
 
 
 @router.post(
-    "/media", status_code=201, max_body_size=MAX_UPLOAD_BYTES + MAX_MULTIPART_OVERHEAD_BYTES
+    "/media",
+    status_code=201,
+    dependencies=[UNLOCKED_ACCOUNT],
+    max_body_size=MAX_UPLOAD_BYTES + MAX_MULTIPART_OVERHEAD_BYTES,
 )
 async def upload_media(
     file: UploadFile, context: RequestContext, user: CurrentUser

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, and_, delete, func, or_, select, tuple_, u
 from daymark.accounts.models import User
 from daymark.core.context import Context
 from daymark.core.errors import NotFoundError
+from daymark.core.pagination import fetch_page
 from daymark.core.realtime import get_user_room
 from daymark.notifications.models import Notification
 from daymark.notifications.rendering import build_notification_response
@@ -52,17 +53,15 @@ async def get_inbox_page(context: Context, user: User, cursor: UUID | None) -> I
         select(Notification)
         .where(build_inbox_filter(user))
         .order_by(Notification.created_at.desc(), Notification.sequence_number.desc())
-        .limit(PAGE_SIZE + 1)
     )
     if cursor is not None:
         last = await get_notification(context, user, cursor)
         position = tuple_(Notification.created_at, Notification.sequence_number)
         query = query.where(position < (last.created_at, last.sequence_number))
-    notifications = (await context.session.scalars(query)).all()
-    page = notifications[:PAGE_SIZE]
+    page, next_cursor = await fetch_page(context, query, PAGE_SIZE, lambda row: row.id)
     return InboxResponse(
         items=[build_notification_response(notification, user.language) for notification in page],
-        next_cursor=str(page[-1].id) if len(notifications) > PAGE_SIZE else None,
+        next_cursor=next_cursor,
         unread_count=await count_unread(context, user),
     )
 

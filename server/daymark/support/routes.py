@@ -7,10 +7,8 @@ from daymark.accounts.dependencies import CurrentUser
 from daymark.core.context import RequestContext
 from daymark.core.schemas import Page
 from daymark.support import service
-from daymark.support.emails import send_inquiry_emails
+from daymark.support.emails import send_inquiry_email
 from daymark.support.schemas import InquiryCreation, InquiryResponse
-
-PAGE_SIZE = 20
 
 router = APIRouter(prefix="/inquiries", tags=["support"])
 
@@ -20,11 +18,9 @@ async def list_inquiries(
     context: RequestContext, user: CurrentUser, cursor: UUID | None = None
 ) -> Page[InquiryResponse]:
     """List the caller's inquiries, newest first."""
-    inquiries = await service.list_user_inquiries(
-        context, user, after_id=cursor, limit=PAGE_SIZE + 1
-    )
-    items = [InquiryResponse.model_validate(inquiry) for inquiry in inquiries[:PAGE_SIZE]]
-    return Page(items=items, next_cursor=str(items[-1].id) if len(inquiries) > PAGE_SIZE else None)
+    inquiries, next_cursor = await service.list_inquiry_page(context, user, cursor)
+    items = [InquiryResponse.model_validate(inquiry) for inquiry in inquiries]
+    return Page(items=items, next_cursor=next_cursor)
 
 
 @router.post("", status_code=201)
@@ -32,5 +28,5 @@ async def create_inquiry(
     body: InquiryCreation, context: RequestContext, user: CurrentUser
 ) -> InquiryResponse:
     inquiry = await service.create_inquiry(context, user, body)
-    context.run_after_commit(partial(send_inquiry_emails, context.runtime))
+    context.run_after_commit(partial(send_inquiry_email, context.runtime, inquiry.id))
     return InquiryResponse.model_validate(inquiry)

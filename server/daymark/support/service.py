@@ -1,12 +1,14 @@
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import Select, select, tuple_
 
 from daymark.accounts.locks import lock_user
 from daymark.accounts.models import User
 from daymark.core.context import Context
 from daymark.core.errors import NotFoundError
+from daymark.core.pagination import fetch_page
 from daymark.core.rate_limits import RateLimit, count_attempt
 from daymark.core.realtime import get_user_room
 from daymark.notifications.contents import InquiryAnswered
@@ -14,6 +16,7 @@ from daymark.notifications.service import notify_user
 from daymark.support.models import Inquiry
 from daymark.support.schemas import InquiryAnswer, InquiryCreation
 
+PAGE_SIZE = 20
 INQUIRY_LIMIT = RateLimit("inquiries", 20, timedelta(days=1))
 
 
@@ -32,20 +35,29 @@ async def create_inquiry(context: Context, user: User, creation: InquiryCreation
     return inquiry
 
 
-async def list_user_inquiries(
-    context: Context, user: User, *, after_id: UUID | None = None, limit: int | None = None
-) -> list[Inquiry]:
-    """Return the user's inquiries, newest first, that follow the one with `after_id`."""
-    query = select(Inquiry).where(Inquiry.user_id == user.id)
-    if after_id is not None:
-        previous = await context.session.scalar(query.where(Inquiry.id == after_id))
-        if previous is None:
-            raise NotFoundError("inquiry", after_id)
-        query = query.where(
-            tuple_(Inquiry.created_at, Inquiry.id) < (previous.created_at, previous.id)
-        )
-    query = query.order_by(Inquiry.created_at.desc(), Inquiry.id.desc()).limit(limit)
-    return list(await context.session.scalars(query))
+def build_history_query(user: User) -> Select[Inquiry]:
+    return (
+        select(Inquiry)
+        .where(Inquiry.user_id == user.id)
+        .order_by(Inquiry.created_at.desc(), Inquiry.id.desc())
+    )
+
+
+async def list_user_inquiries(context: Context, user: User) -> list[Inquiry]:
+    return list(await context.session.scalars(build_history_query(user)))
+
+
+async def list_inquiry_page(
+    context: Context, user: User, cursor: UUID | None
+) -> tuple[Sequence[Inquiry], str | None]:
+    """`cursor` is the id of the last inquiry of the previous page."""
+    query = build_history_query(user)
+    if cursor is not None:
+        last = await context.session.scalar(query.where(Inquiry.id == cursor))
+        if last is None:
+            raise NotFoundError("inquiry", cursor)
+        query = query.where(tuple_(Inquiry.created_at, Inquiry.id) < (last.created_at, last.id))
+    return await fetch_page(context, query, PAGE_SIZE, lambda inquiry: inquiry.id)
 
 
 async def list_open_inquiries(context: Context) -> list[Inquiry]:

@@ -126,3 +126,19 @@ async def test_change_revokes_only_the_other_sessions(user_client, anonymous_cli
 
     assert (await anonymous_client.get("/me")).status_code == 401
     assert (await user_client.get("/me")).status_code == 200
+
+
+@pytest.mark.real_commits
+async def test_change_during_a_sign_in_refuses_the_old_password(
+    monkeypatch, user_client, anonymous_client
+):
+    verify_password = passwords.verify_password
+
+    async def verify_then_change_password(*args):
+        is_correct = await verify_password(*args)
+        await set_password(user_client, "a new password")
+        return is_correct
+
+    monkeypatch.setattr(passwords, "verify_password", verify_then_change_password)
+
+    assert get_error(await sign_in(anonymous_client, PASSWORD)) == (401, "invalid_credentials")

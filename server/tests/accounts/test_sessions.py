@@ -2,6 +2,7 @@ import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 from sqlalchemy import select
 
+from daymark.accounts import sockets
 from daymark.accounts.models import AuthSession, Device
 from tests.helpers.clients import get_error
 from tests.helpers.database import fetch_scalars
@@ -66,6 +67,30 @@ async def test_socket_with_revoked_token_is_refused(worker_client, connect_socke
 
     with pytest.raises(SocketConnectionError):
         await connect_socket(worker_client)
+
+
+async def test_sign_out_during_the_handshake_refuses_the_socket(
+    monkeypatch, worker_client, connect_socket
+):
+    authenticate_token = sockets.authenticate_token
+
+    async def authenticate_then_sign_out(context, token):
+        auth_session = await authenticate_token(context, token)
+        await worker_client.post_json("/auth/signout")
+        return auth_session
+
+    monkeypatch.setattr(sockets, "authenticate_token", authenticate_then_sign_out)
+
+    with pytest.raises(SocketConnectionError):
+        await connect_socket(worker_client)
+
+
+async def test_new_device_token_replaces_the_sessions_earlier_one(worker_client, runtime):
+    await worker_client.post_json("/devices", DEVICE)
+
+    await worker_client.post_json("/devices", DEVICE | {"token": "rotated-token"})
+
+    assert await fetch_scalars(runtime, select(Device.token)) == ["rotated-token"]
 
 
 async def test_sign_out_deletes_the_device_token(worker_client, runtime):

@@ -1,5 +1,8 @@
+import asyncio
+
 import pytest
 
+from daymark.food import service
 from tests.helpers.clients import get_error
 
 
@@ -56,3 +59,14 @@ async def test_colleague_cannot_delete_an_option(worker_client, colleague_client
     option = (await add_option(worker_client, "Pho")).json()
 
     assert (await colleague_client.delete(f"/food-options/{option['id']}")).status_code == 404
+
+
+@pytest.mark.real_commits
+async def test_simultaneous_additions_stay_within_the_maximum(monkeypatch, worker_client):
+    monkeypatch.setattr(service, "MAX_FOOD_OPTIONS", 1)
+
+    await asyncio.gather(
+        *(worker_client.post("/food-options", json={"label": label}) for label in "ABCDEF")
+    )
+
+    assert len((await worker_client.get_json("/food-options"))["items"]) == 1

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from daymark.core.errors import ServiceUnavailableError
 from daymark.support.emails import send_inquiry_emails
 from tests.helpers.cli import run_cli
 from tests.helpers.clients import get_error
@@ -44,6 +45,42 @@ async def test_email_that_failed_is_sent_later(worker_client, email_sender, runt
     await send_inquiry_emails(runtime)
 
     assert (response.status_code, len(email_sender.emails)) == (201, 1)
+
+
+@pytest.fixture
+def reject_spam(monkeypatch, email_sender):
+    """The SMTP server refuses each email that contains "spam", every time."""
+    send_email = email_sender.send
+
+    async def send_unless_spam(to, subject, body):
+        if "spam" in body:
+            raise ServiceUnavailableError("the SMTP server")
+        await send_email(to, subject, body)
+
+    monkeypatch.setattr(email_sender, "send", send_unless_spam)
+
+
+async def test_rejected_email_does_not_block_a_new_one(reject_spam, worker_client, email_sender):
+    await send_inquiry(worker_client, "spam")
+
+    await send_inquiry(worker_client, "My hours are missing.")
+
+    assert len(email_sender.emails) == 1
+
+
+async def test_rejected_email_does_not_block_the_retry_of_another(
+    reject_spam, worker_client, email_sender, runtime, fake_clock
+):
+    email_sender.is_failing = True
+    await send_inquiry(worker_client, "spam")
+    fake_clock.advance(minutes=1)
+    await send_inquiry(worker_client, "My hours are missing.")
+    email_sender.is_failing = False
+
+    with pytest.raises(ServiceUnavailableError):
+        await send_inquiry_emails(runtime)
+
+    assert len(email_sender.emails) == 1
 
 
 async def test_blank_body_is_a_field_error(worker_client):

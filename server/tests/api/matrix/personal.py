@@ -19,4 +19,8 @@ RULES = [
     Rule("GET /inquiries", SIGNED_IN),
     Rule("GET /inquiries?cursor={inquiryId}", OWNER_ONLY),
     Rule("POST /inquiries", SIGNED_IN, INQUIRY),
+    Rule("GET /me/export", SIGNED_IN),
+    Rule("GET /me/deletion", SIGNED_IN),
+    Rule("POST /me/deletion", SIGNED_IN),
+    Rule("DELETE /me/deletion", SIGNED_IN),
 ]

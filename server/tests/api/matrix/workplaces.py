@@ -33,6 +33,7 @@ RULES = [
     Rule("GET /memberships/{ownerId}/rates", OWNER_AND_ADMINS),
     Rule("POST /memberships/{ownerId}/rates", ADMINS_ACT_OWNER_SEES, RATE),
     Rule("DELETE /memberships/{ownerId}/rates/{futureRateDate}", ADMINS_ACT_OWNER_SEES),
+    Rule("GET /member-exports?workplaceId={workplaceId}", ADMINS),
     Rule("GET /audit-entries?workplaceId={workplaceId}", ADMINS),
     Rule("GET /audit-entries?membershipId={ownerId}&cursor=999999&limit=100", OWNER_AND_ADMINS),
 ]
