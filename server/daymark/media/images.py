@@ -1,9 +1,11 @@
 """Decodes an upload and encodes it again: upright, without metadata, and with a thumbnail."""
 
 import asyncio
+from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
+from typing import TypeVar
 
 from PIL import ExifTags, Image
 
@@ -30,6 +32,8 @@ TRANSPOSITION_BY_ORIENTATION = {
 
 # One decoded image takes up to 256 MB, so the worker count bounds memory as well as CPU.
 IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+
+ResultT = TypeVar("ResultT")
 
 
 @dataclass(frozen=True)
@@ -109,5 +113,6 @@ def reencode_image(content: bytes) -> ProcessedImage:
     )
 
 
-async def process_image(content: bytes) -> ProcessedImage:
-    return await asyncio.get_running_loop().run_in_executor(IMAGE_EXECUTOR, reencode_image, content)
+async def run_image_task(task: Callable[[bytes], ResultT], content: bytes) -> ResultT:
+    """Run a function that decodes `content`, within the memory bound of IMAGE_EXECUTOR."""
+    return await asyncio.get_running_loop().run_in_executor(IMAGE_EXECUTOR, task, content)

@@ -9,7 +9,7 @@ from daymark.accounts.models import User
 from daymark.core.context import Context
 from daymark.core.errors import ConflictError, NotFoundError
 from daymark.media.errors import MediaErrorCode
-from daymark.media.images import process_image
+from daymark.media.images import reencode_image, run_image_task
 from daymark.media.models import MediaFile, Variant
 from daymark.media.scopes import AccessScope, apply_scope, is_in_audience
 from daymark.workplaces.access import find_membership
@@ -32,7 +32,7 @@ async def store_upload(context: Context, uploader: User, content: bytes) -> Medi
     """Store a JPEG or PNG that only `uploader` can read and attach. Commits the transaction."""
     # Releases the database connection while the image waits for a worker.
     await context.commit()
-    image = await process_image(content)
+    image = await run_image_task(reencode_image, content)
     upload = MediaFile(
         content_type=image.content_type,
         width=image.width,

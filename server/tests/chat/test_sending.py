@@ -1,25 +1,13 @@
 from dataclasses import replace
-from uuid import UUID
 
-from sqlalchemy import update
-
-from daymark.accounts.models import User
 from daymark.chat import sending
 from tests.helpers.chat import get_channel, get_error_code, list_messages
-from tests.helpers.database import execute_statement, record_queries
+from tests.helpers.database import record_queries
+from tests.helpers.privacy import request_deletion
 
 
 def list_pushed_user_ids(push_sender):
     return {str(push.user_id) for push in push_sender.pushes}
-
-
-async def lock_account(runtime, client):
-    await execute_statement(
-        runtime,
-        update(User)
-        .where(User.id == UUID(client.user["id"]))
-        .values(deletion_requested_at=runtime.adapters.clock.now()),
-    )
 
 
 async def test_blank_message_is_refused(post, worker_client, channel):
@@ -69,17 +57,17 @@ async def test_direct_message_to_a_former_member_is_refused(
     assert await get_error_code(post(worker_client, direct_thread)) == "recipient_inactive"
 
 
-async def test_locked_account_cannot_send(runtime, post, worker_client, channel):
-    await lock_account(runtime, worker_client)
+async def test_locked_account_cannot_send(post, worker_client, channel):
+    await request_deletion(worker_client)
 
     assert await get_error_code(post(worker_client, channel)) == "account_locked"
 
 
 async def test_retry_returns_the_stored_message_after_the_account_is_locked(
-    runtime, post, worker_client, channel
+    post, worker_client, channel
 ):
     message = await post(worker_client, channel)
-    await lock_account(runtime, worker_client)
+    await request_deletion(worker_client)
 
     assert await post(worker_client, channel, idempotencyKey=message["idempotencyKey"]) == message
 
