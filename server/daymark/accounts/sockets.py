@@ -81,9 +81,7 @@ def serve_sockets(runtime: Runtime, router: SocketRouter, list_rooms: RoomLister
             raise SocketRefusedError(body.code, body.model_dump()) from None
         await server.save_session(socket_id, {"token": token})
 
-    async def handle_event(
-        route: SocketRoute, socket_id: str, data: object = None
-    ) -> dict[str, object]:
+    async def handle_event(route: SocketRoute, socket_id: str, data: object) -> dict[str, object]:
         try:
             token = (await server.get_session(socket_id))["token"]
             async with runtime.open_context() as context:
@@ -94,6 +92,12 @@ def serve_sockets(runtime: Runtime, router: SocketRouter, list_rooms: RoomLister
             return {"error": convert_to_api_error(error).body.model_dump()}
         return {"data": result.model_dump(mode="json") if result else None}
 
+    async def run_handler(
+        route: SocketRoute, socket_id: str, data: object = None
+    ) -> dict[str, object]:
+        """uvicorn closes sockets at shutdown without waiting for their handlers; Runtime waits."""
+        return await runtime.start_task(handle_event(route, socket_id, data))
+
     server.on("connect", handle_connect)
     for event, route in router.routes.items():
-        server.on(event, partial(handle_event, route))
+        server.on(event, partial(run_handler, route))
