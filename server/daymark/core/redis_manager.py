@@ -12,6 +12,7 @@ import time
 from collections.abc import AsyncIterator
 from contextlib import suppress
 from contextvars import Context
+from typing import Any
 
 import socketio
 from redis import RedisError
@@ -31,15 +32,20 @@ RESYNC_MESSAGE = {"method": "resync"}
 ENCODED_RESYNC_MESSAGE = json.dumps(RESYNC_MESSAGE).encode()
 
 
+async def read_reply(subscription: PubSub) -> dict[str, Any]:
+    reply: dict[str, Any] | None = await subscription.get_message(timeout=REDIS_TIMEOUT_SECONDS)
+    if reply is None:
+        raise TimeoutError(f"Redis sent no reply within {REDIS_TIMEOUT_SECONDS} seconds")
+    return reply
+
+
 async def read_messages(subscription: PubSub) -> AsyncIterator[bytes]:
-    """Yield each published message. Raise TimeoutError when Redis does not answer a ping."""
+    """Yield each published message. A ping detects a connection that died silently."""
     while True:
         message = await subscription.get_message(timeout=PING_INTERVAL_SECONDS)
         if message is None:
             await subscription.ping()
-            message = await subscription.get_message(timeout=REDIS_TIMEOUT_SECONDS)
-        if message is None:
-            raise TimeoutError(f"Redis answered no ping within {REDIS_TIMEOUT_SECONDS} seconds")
+            message = await read_reply(subscription)
         if message["type"] == "message":
             yield message["data"]
 
@@ -86,6 +92,7 @@ class ResyncingRedisManager(socketio.AsyncRedisManager):  # type: ignore[misc]  
             try:
                 async with self._subscriber.pubsub() as subscription:
                     await subscription.subscribe(self.channel)
+                    await read_reply(subscription)
                     if gap_start is not None:
                         gap_start = None
                         await self._close_local_sockets()
