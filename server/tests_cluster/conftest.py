@@ -50,15 +50,12 @@ async def cluster(session_cluster, session_clients):
         return all([(await client.get("/health")).is_success for client in health_clients])
 
     await wait_until(is_healthy)
-    log_offset_by_server = {
-        server: server.log_path.stat().st_size for server in session_cluster.servers
-    }
+    session_cluster.clear_logs()
     yield session_cluster
     # pytest shows this output when the test fails.
-    for server, offset in log_offset_by_server.items():
-        for line in server.log_path.read_bytes()[offset:].decode().splitlines():
-            if '"level": "INFO"' not in line:
-                print(server.log_path.stem, line)
+    for line in session_cluster.read_logs().splitlines():
+        if '"level": "INFO"' not in line:
+            print(line)
 
 
 @pytest.fixture

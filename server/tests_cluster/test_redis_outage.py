@@ -48,12 +48,12 @@ async def test_writes_succeed_while_redis_is_stopped(cluster, streams):
 
 async def test_tap_does_not_wait_for_a_frozen_redis(cluster, worker_client):
     with freeze_service(cluster.redis):
-        log_offset = len(cluster.second.log_path.read_text())
         result = await send_tap(worker_client, "in")
-        new_log = cluster.second.log_path.read_text()[log_offset:]
+        logs = cluster.read_logs()
 
     assert result["outcome"] == "recorded"
-    assert "giving up" not in new_log
+    # A tap that waited would be answered only after its publish had failed.
+    assert "Cannot publish to redis... giving up" not in logs
 
 
 async def test_socket_that_missed_a_message_is_closed_so_that_it_refetches(

@@ -54,7 +54,7 @@ class ResyncingRedisManager(socketio.AsyncRedisManager):  # type: ignore[misc]  
     """Overrides `_publish` and `_listen`, the two hooks of a Socket.IO pub/sub manager."""
 
     def __init__(self, url: str) -> None:
-        redis_options = {
+        redis_options: dict[str, Any] = {
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             # The client's own retry would resubscribe without reporting the gap.

@@ -65,7 +65,7 @@ class Cluster:
         await start_stopped(*self.servers)
 
     async def restore(self):
-        """Undo the faults of the previous test."""
+        """Start whatever a test has stopped."""
         self.smtp.is_accepting.set()
         await start_stopped(*self.services)
         await start_stopped(*self.servers)
@@ -82,6 +82,10 @@ class Cluster:
             program, *arguments, env=self.first.environment
         )
         assert await process.wait() == 0
+
+    def clear_logs(self):
+        for server in self.servers:
+            server.log_path.write_text("")
 
     def read_logs(self):
         return "".join(server.log_path.read_text() for server in self.servers)
