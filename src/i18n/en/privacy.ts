@@ -53,10 +53,10 @@ export const privacy = {
     hint: "Finish the steps under “Do this first” to continue.",
     openShift: "End your shift",
     openShiftMessage: "At {{workplace}}, open since {{date}}",
-    handover: "Make someone else an admin",
-    handoverMessage: "You’re the only admin of {{workplace}}",
+    handover: "Make someone else a manager",
+    handoverMessage: "You’re the only manager of {{workplace}}",
     handoverWhileLocked:
-      "You’re the only admin of {{workplace}}. Without another, it closes for everyone when your account is erased.",
+      "You’re the only manager of {{workplace}}. Without another, it closes for everyone when your account is erased.",
     tapsMessage: "Go online and wait until they’re sent",
     messagesMessage: "Send or delete them",
   },
@@ -75,7 +75,7 @@ export const privacy = {
   exports: {
     title: "Deleted accounts",
     status: "The work records you must keep",
-    dates: "Deleted {{erasureDate}} · Kept until {{purgeDate}}",
+    dates: "Deleted {{erasureDate}}\nKept until {{purgeDate}}",
     download: "Download the records of {{name}}",
     preparing: "Preparing",
     hint: "Each ZIP file holds the member’s shifts, corrections, pay rates and contracts. On the date shown, the file and the records are deleted for good.",
@@ -88,7 +88,7 @@ export const privacy = {
     fileName: "{{name}} work records.zip",
   },
   errors: {
-    deletion_blocked: "You have an open shift, or a workplace needs another admin first.",
+    deletion_blocked: "You have an open shift, or a workplace needs another manager first.",
   },
   fieldErrors: {},
 } as const;

@@ -106,7 +106,7 @@ it.each([
     { openShiftDate: "2027-01-20" },
     createMe({ memberships: [createMembership({ active: false })] }),
   ],
-  ["Workers", /Make someone else an admin/, { needsHandover: true }, createAdminMe()],
+  ["Workers", /Make someone else a manager/, { needsHandover: true }, createAdminMe()],
 ])("opens %s from the blocker %s", async (expectedRoute, name, workplace, me) => {
   mockApi("GET /me/deletion", createDeletion({}, workplace));
   const { user } = await renderApp({ me, destination: { name: "Deletion" } });

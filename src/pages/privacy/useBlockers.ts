@@ -49,7 +49,7 @@ export function useBlockers(workplaces: DeletionWorkplace[]): Blocker[] {
       });
     }
     if (openShiftDate) {
-      const date = formatDate(openShiftDate, "weekdayShort");
+      const date = formatDate(openShiftDate, "short");
       blockers.push({
         icon: Clock,
         title: t("privacy.blockers.openShift"),
