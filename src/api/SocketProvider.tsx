@@ -13,7 +13,7 @@ import type { Socket } from "socket.io-client";
 
 import { useRequiredContext } from "../hooks/useRequiredContext";
 import { getMeQueryKey } from "./generated/@tanstack/react-query.gen";
-import { invalidateTags } from "./queryClient";
+import { startRefetchScheduler } from "./refetchScheduler";
 import { createSocket, maintainConnection, type ServerEvents } from "./socket";
 
 const SocketContext = createContext<Socket | null>(null);
@@ -26,8 +26,10 @@ export function SocketProvider({ apiUrl, token, children }: Props): ReactNode {
   const [socket] = useState(() => createSocket(apiUrl, token));
 
   useEffect(() => {
+    const refetchScheduler = startRefetchScheduler(queryClient);
+
     function handleDataChanged({ tags }: ServerEvents["data:changed"]): void {
-      void invalidateTags(queryClient, tags);
+      refetchScheduler.markStale(tags);
     }
 
     socket.on("data:changed", handleDataChanged);
@@ -38,6 +40,7 @@ export function SocketProvider({ apiUrl, token, children }: Props): ReactNode {
     });
     return () => {
       socket.off("data:changed", handleDataChanged);
+      refetchScheduler.stop();
       disconnect();
     };
   }, [socket, queryClient]);

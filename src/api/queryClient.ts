@@ -14,14 +14,15 @@ declare module "@tanstack/react-query" {
 const STALE_TIME_MS = 30_000;
 const RETRY_DELAY_MS = 300;
 
-function getQueryTags([key]: QueryKey): readonly string[] {
-  return (key as { tags?: readonly string[] } | undefined)?.tags ?? [];
+export function hasAnyTag([key]: QueryKey, tags: readonly string[]): boolean {
+  const queryTags = (key as { tags?: readonly string[] } | undefined)?.tags ?? [];
+  return queryTags.some((tag) => tags.includes(tag));
 }
 
 /** Refetches the queries of every operation that has one of the OpenAPI `tags`. */
 export function invalidateTags(queryClient: QueryClient, tags: readonly string[]): Promise<void> {
   return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => getQueryTags(queryKey).some((tag) => tags.includes(tag)),
+    predicate: ({ queryKey }) => hasAnyTag(queryKey, tags),
   });
 }
 
