@@ -8,13 +8,14 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from daymark.core.database import Model, PrimaryKey
 
+ONE_MINUTE = timedelta(minutes=1)
 MAX_SHIFT_DURATION = timedelta(hours=16)
 MAX_ONLINE_DELAY = timedelta(minutes=2)
 
 
 def count_minutes(start: datetime, end: datetime) -> int:
     """Return the whole minutes between two UTC instants."""
-    return max(0, (end - start) // timedelta(minutes=1))
+    return max(0, (end - start) // ONE_MINUTE)
 
 
 class EventType(StrEnum):

@@ -1,6 +1,6 @@
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import or_, select
@@ -21,14 +21,14 @@ from daymark.attendance.schemas import (
 )
 from daymark.core.context import Context
 from daymark.core.dates import get_day_start
-from daymark.workplaces.memberships import list_members
+from daymark.workplaces.memberships import MemberName, list_member_names
 from daymark.workplaces.models import Membership, Workplace
 
 
 async def get_roster(context: Context, workplace: Workplace) -> RosterResponse:
     now = context.now
     today = workplace.get_local_date(now)
-    members = await list_members(context, workplace.id, include_former=False)
+    members = await list_member_names(context, workplace.id)
     shift_rows = await context.session.execute(
         select(Shift, Membership.display_name)
         .join(Membership, Membership.id == Shift.membership_id)
@@ -50,7 +50,8 @@ async def get_roster(context: Context, workplace: Workplace) -> RosterResponse:
         server_time=workplace.localize(now),
         today=today,
         members=[
-            build_roster_member(member, shifts_by_member[member.id], now) for member in members
+            build_roster_member(member, shifts_by_member[member.id], workplace, today, now)
+            for member in members
         ],
         flagged_shifts=flagged_shifts,
         conflicts=await list_unresolved_conflicts(context, workplace),
@@ -58,10 +59,8 @@ async def get_roster(context: Context, workplace: Workplace) -> RosterResponse:
 
 
 def build_roster_member(
-    member: Membership, shifts: Sequence[Shift], now: datetime
+    member: MemberName, shifts: Sequence[Shift], workplace: Workplace, today: date, now: datetime
 ) -> RosterMemberResponse:
-    workplace = member.workplace
-    today = workplace.get_local_date(now)
     open_shift = next((shift for shift in shifts if shift.ended_at is None), None)
     open_minutes = count_minutes(open_shift.started_at, now) if open_shift else 0
     end_times = [

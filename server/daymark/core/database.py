@@ -16,6 +16,8 @@ SESSION_OPTIONS = [
     "-c timezone=UTC",
     # Releases the row locks of a server process that is frozen or whose host is gone.
     "-c idle_in_transaction_session_timeout=5min",
+    # Compiling a query takes longer than running any of ours.
+    "-c jit=off",
 ]
 CONNECTION_OPTIONS = {
     "options": " ".join(SESSION_OPTIONS),

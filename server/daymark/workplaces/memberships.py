@@ -1,5 +1,6 @@
 """Creating a workplace, joining one, and listing its members."""
 
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -15,6 +16,11 @@ from daymark.workplaces.invites import assign_invite_code, get_inviting_workplac
 from daymark.workplaces.models import AuditAction, Membership, Role, Workplace
 from daymark.workplaces.rooms import MEMBER_LIST_TAGS, get_workplace_room, publish_membership_change
 from daymark.workplaces.schemas import WorkplaceCreation
+
+
+class MemberName(NamedTuple):
+    id: UUID
+    display_name: str
 
 
 async def add_member(context: Context, user: User, workplace: Workplace, role: Role) -> Membership:
@@ -73,6 +79,10 @@ async def list_user_memberships(context: Context, user: User) -> list[Membership
     return list(memberships)
 
 
+def get_name_sort_key(member: Membership | MemberName) -> tuple[str, UUID]:
+    return member.display_name.casefold(), member.id
+
+
 async def list_members(
     context: Context, workplace_id: UUID, *, include_former: bool = False
 ) -> list[Membership]:
@@ -80,7 +90,17 @@ async def list_members(
     if not include_former:
         query = query.where(Membership.deactivated_at.is_(None))
     members = await context.session.scalars(query)
-    return sorted(members, key=lambda member: (member.display_name.casefold(), member.id))
+    return sorted(members, key=get_name_sort_key)
+
+
+async def list_member_names(context: Context, workplace_id: UUID) -> list[MemberName]:
+    """Return the active members in the order of `list_members`, without building ORM objects."""
+    rows = await context.session.execute(
+        select(Membership.id, Membership.display_name).where(
+            Membership.workplace_id == workplace_id, Membership.deactivated_at.is_(None)
+        )
+    )
+    return sorted(map(MemberName._make, rows), key=get_name_sort_key)
 
 
 async def rename_user(context: Context, user: User, display_name: str) -> None:

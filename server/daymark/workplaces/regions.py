@@ -2,10 +2,13 @@
 
 from functools import cache
 from importlib.resources import files
-from zoneinfo import available_timezones
+from zoneinfo import ZoneInfo, available_timezones
 
 from babel.core import get_global
-from babel.numbers import get_territory_currencies
+from babel.dates import get_timezone_name
+from babel.numbers import get_currency_name, get_territory_currencies
+
+from daymark.core.i18n import Language
 
 
 @cache
@@ -33,8 +36,18 @@ def validate_currency(code: str) -> str:
 
 
 @cache
-def list_selectable_time_zones() -> list[str]:
-    """Return one name per populated zone, without the legacy aliases."""
+def list_selectable_time_zones() -> list[ZoneInfo]:
+    """Return each populated zone once, without the legacy aliases."""
     table = (files("tzdata") / "zoneinfo" / "zone.tab").read_text(encoding="utf-8")
     rows = [line.split("\t") for line in table.splitlines() if not line.startswith("#")]
-    return [*sorted(row[2] for row in rows), "UTC"]
+    return [ZoneInfo(name) for name in (*sorted(row[2] for row in rows), "UTC")]
+
+
+@cache
+def get_time_zone_label(zone: ZoneInfo, language: Language) -> str:
+    return get_timezone_name(zone, locale=language)
+
+
+@cache
+def get_currency_label(code: str, language: Language) -> str:
+    return get_currency_name(code, locale=language)

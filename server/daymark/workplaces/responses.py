@@ -1,10 +1,8 @@
 """Builds response bodies from rows, leaving out what the caller may not see."""
 
 from collections.abc import Sequence
-from zoneinfo import ZoneInfo
 
-from babel.dates import get_timezone_name
-from babel.numbers import get_currency_name, get_currency_precision
+from babel.numbers import get_currency_precision
 
 from daymark.accounts.models import User
 from daymark.accounts.schemas import UserResponse
@@ -14,7 +12,12 @@ from daymark.core.i18n import Language
 from daymark.workplaces.memberships import list_user_memberships
 from daymark.workplaces.models import HourlyRate, Membership
 from daymark.workplaces.rates import get_rate_on, list_rates, load_rates
-from daymark.workplaces.regions import get_currency_codes, list_selectable_time_zones
+from daymark.workplaces.regions import (
+    get_currency_codes,
+    get_currency_label,
+    get_time_zone_label,
+    list_selectable_time_zones,
+)
 from daymark.workplaces.schemas import (
     CurrencyOption,
     MemberDetailResponse,
@@ -108,14 +111,14 @@ def build_options_response(context: Context, language: Language) -> WorkplaceOpt
     return WorkplaceOptionsResponse(
         time_zones=[
             TimeZoneOption(
-                name=name,
-                label=get_timezone_name(ZoneInfo(name), locale=language),
-                utc_offset_minutes=get_utc_offset_minutes(context.now, ZoneInfo(name)),
+                name=zone.key,
+                label=get_time_zone_label(zone, language),
+                utc_offset_minutes=get_utc_offset_minutes(context.now, zone),
             )
-            for name in list_selectable_time_zones()
+            for zone in list_selectable_time_zones()
         ],
         currencies=[
-            CurrencyOption(code=code, name=get_currency_name(code, locale=language))
+            CurrencyOption(code=code, name=get_currency_label(code, language))
             for code in sorted(get_currency_codes())
         ],
     )
