@@ -9,8 +9,10 @@ import { files } from "./files";
 import { home } from "./home";
 import { navigation } from "./navigation";
 import { notifications } from "./notifications";
+import { payroll } from "./payroll";
 import { photos } from "./photos";
 import { picker } from "./picker";
+import { privacy } from "./privacy";
 import { records } from "./records";
 import { settings } from "./settings";
 import { support } from "./support";
@@ -18,22 +20,4 @@ import { team } from "./team";
 import { workplaces } from "./workplaces";
 
 export const es = {
-  api,
-  auth,
-  chat,
-  common,
-  contracts,
-  corrections,
-  documents,
-  files,
-  home,
-  navigation,
-  notifications,
-  photos,
-  picker,
-  records,
-  settings,
-  support,
-  team,
-  workplaces,
-};
+api,auth,chat,common,contracts,corrections,documents,files,home,navigation,notifications,payroll,photos,picker,privacy,records,settings,support,team,workplaces};
