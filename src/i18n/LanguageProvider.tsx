@@ -1,17 +1,17 @@
-import { useLocales } from "expo-localization";
+import { getLocales, useLocales } from "expo-localization";
 import { createContext, type PropsWithChildren, type ReactNode, use, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createPreferenceStore } from "../hooks/createPreferenceStore";
 import { i18n } from ".";
-import { getDeviceLanguage, isLanguage, type Language } from "./languages";
+import { isLanguage, type Language, selectDeviceLanguage } from "./languages";
 
 /** The user's choice of a language or of the phone's, kept on the phone. */
 export const useLanguagePreference = createPreferenceStore<Language>("daymark.language");
 
 function applyLanguage(): void {
   const { preference } = useLanguagePreference.getState();
-  const language = isLanguage(preference) ? preference : getDeviceLanguage();
+  const language = isLanguage(preference) ? preference : selectDeviceLanguage(getLocales());
   // With bundled resources this is synchronous, so the next render already has the language.
   if (language !== i18n.language) void i18n.changeLanguage(language);
 }

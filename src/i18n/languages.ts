@@ -1,4 +1,4 @@
-import { getLocales } from "expo-localization";
+import type { Locale } from "expo-localization";
 
 import type { Language } from "../api/generated/types.gen";
 
@@ -18,7 +18,6 @@ export function isLanguage(code: string | null | undefined): code is Language {
 }
 
 /** Returns the first of the phone's preferred languages that has a translation. */
-export function getDeviceLanguage(): Language {
-  const languageCodes = getLocales().map((locale) => locale.languageCode);
-  return languageCodes.find(isLanguage) ?? "en";
+export function selectDeviceLanguage(deviceLocales: Locale[]): Language {
+  return deviceLocales.map((locale) => locale.languageCode).find(isLanguage) ?? "en";
 }

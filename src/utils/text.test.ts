@@ -1,4 +1,4 @@
-import { countCodePoints, getInitials, matchesSearch } from "./text";
+import { countCodePoints, getGreetingName, getInitials, matchesSearch } from "./text";
 
 it.each([
   ["🍜🍜", 2],
@@ -24,4 +24,14 @@ it("matches search words in any order, ignoring case and accents", () => {
 
 it("does not match when one search word is absent", () => {
   expect(matchesSearch("São Paulo", "sao tome")).toBe(false);
+});
+
+it.each([
+  ["Mina Kim", "Mina"],
+  ["José García López", "José"],
+  ["김 민준", "김 민준"],
+  ["山田 太郎", "山田 太郎"],
+  ["Nguyễn Văn An", "Nguyễn Văn An"],
+])("greets %s as %s", (name, expected) => {
+  expect(getGreetingName(name)).toBe(expected);
 });

@@ -5,6 +5,7 @@ from babel.numbers import format_currency
 from daymark.contracts.pdf import typefaces
 from daymark.contracts.pdf.canvas import BODY, Canvas
 from daymark.contracts.pdf.wording import escape_unsupported_characters
+from daymark.core.i18n import Language
 from daymark.workplaces.regions import get_currency_codes
 from tests.helpers.clients import get_body, get_error
 from tests.helpers.contracts import (
@@ -149,8 +150,9 @@ async def test_sending_checks_the_name_of_the_sender(admin_client, worker_client
     assert response.json()["fieldErrors"] == {"sentByName": "unsupported_characters"}
 
 
-def test_fonts_cover_every_currency_symbol():
-    amounts = "".join(format_currency(1, code, locale="en") for code in get_currency_codes())
+@pytest.mark.parametrize("language", Language)
+def test_fonts_cover_every_currency_symbol(language):
+    amounts = "".join(format_currency(1, code, locale=language) for code in get_currency_codes())
 
     assert typefaces.list_unsupported_characters(amounts) == []
 

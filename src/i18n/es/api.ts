@@ -1,2 +1,30 @@
 export const api = {
-network: "No se puede conectar con Daymark. Revisa tu conexión e inténtalo de nuevo.", timeout: "Daymark tarda demasiado en responder. Inténtalo de nuevo.", unexpected: "Algo salió mal. Inténtalo de nuevo.", forbidden: "No tienes permiso para hacer eso.", conflict: "Algo cambió mientras tanto. Revísalo e inténtalo de nuevo.", tooLarge: "Es demasiado grande para enviarlo.", unsupportedType: "No se puede enviar ese tipo de archivo.", invalidInput: "Revisa lo que escribiste e inténtalo de nuevo.", throttled: "Demasiados intentos. Espera un poco e inténtalo de nuevo.", throttledSeconds_one: "Demasiados intentos. Inténtalo en {{count}} segundo.", throttledSeconds_other: "Demasiados intentos. Inténtalo en {{count}} segundos.", throttledMinutes_one: "Demasiados intentos. Inténtalo en {{count}} minuto.", throttledMinutes_other: "Demasiados intentos. Inténtalo en {{count}} minutos.", throttledHours_one: "Demasiados intentos. Inténtalo en {{count}} hora.", throttledHours_other: "Demasiados intentos. Inténtalo en {{count}} horas.", errors: {unauthenticated: "Tu sesión terminó. Vuelve a iniciar sesión.", not_found: "Eso ya no está disponible.", service_unavailable: "Daymark no está disponible ahora. Inténtalo en un momento.", internal_error: "Algo falló de nuestro lado. Inténtalo en un momento."}, fieldErrors: {required: "Este campo es obligatorio.", too_short: "Es demasiado corto.", too_long: "Es demasiado largo.", out_of_range: "Está fuera del rango permitido.", invalid: "No parece correcto. Revísalo e inténtalo de nuevo."}};
+  network: "No se puede conectar con Daymark. Revisa tu conexión e inténtalo de nuevo.",
+  timeout: "Daymark tarda demasiado en responder. Inténtalo de nuevo.",
+  unexpected: "Algo salió mal. Inténtalo de nuevo.",
+  forbidden: "No tienes permiso para hacer eso.",
+  conflict: "Algo cambió mientras tanto. Revísalo e inténtalo de nuevo.",
+  tooLarge: "Es demasiado grande para enviarlo.",
+  unsupportedType: "No se puede enviar ese tipo de archivo.",
+  invalidInput: "Revisa lo que escribiste e inténtalo de nuevo.",
+  throttled: "Demasiados intentos. Espera un poco e inténtalo de nuevo.",
+  throttledSeconds_one: "Demasiados intentos. Inténtalo en {{count}} segundo.",
+  throttledSeconds_other: "Demasiados intentos. Inténtalo en {{count}} segundos.",
+  throttledMinutes_one: "Demasiados intentos. Inténtalo en {{count}} minuto.",
+  throttledMinutes_other: "Demasiados intentos. Inténtalo en {{count}} minutos.",
+  throttledHours_one: "Demasiados intentos. Inténtalo en {{count}} hora.",
+  throttledHours_other: "Demasiados intentos. Inténtalo en {{count}} horas.",
+  errors: {
+    unauthenticated: "Tu sesión terminó. Vuelve a iniciar sesión.",
+    not_found: "Eso ya no está disponible.",
+    service_unavailable: "Daymark no está disponible ahora. Inténtalo en un momento.",
+    internal_error: "Algo falló de nuestro lado. Inténtalo en un momento.",
+  },
+  fieldErrors: {
+    required: "Este campo es obligatorio.",
+    too_short: "Es demasiado corto.",
+    too_long: "Es demasiado largo.",
+    out_of_range: "Está fuera del rango permitido.",
+    invalid: "No parece correcto. Revísalo e inténtalo de nuevo.",
+  },
+};

@@ -20,4 +20,24 @@ import { team } from "./team";
 import { workplaces } from "./workplaces";
 
 export const es = {
-api,auth,chat,common,contracts,corrections,documents,files,home,navigation,notifications,payroll,photos,picker,privacy,records,settings,support,team,workplaces};
+  api,
+  auth,
+  chat,
+  common,
+  contracts,
+  corrections,
+  documents,
+  files,
+  home,
+  navigation,
+  notifications,
+  payroll,
+  photos,
+  picker,
+  privacy,
+  records,
+  settings,
+  support,
+  team,
+  workplaces,
+};

@@ -1,2 +1,9 @@
 export const navigation = {
-Home: "Inicio", Records: "Registros", Messages: "Mensajes", Files: "Archivos", Workers: "Equipo", Payroll: "Nómina", Settings: "Ajustes"};
+  Home: "Inicio",
+  Records: "Registros",
+  Messages: "Mensajes",
+  Files: "Archivos",
+  Workers: "Equipo",
+  Payroll: "Nómina",
+  Settings: "Ajustes",
+};

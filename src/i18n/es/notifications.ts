@@ -1,2 +1,37 @@
 export const notifications = {
-title: "Notificaciones", channelName: "Mensajes y novedades del trabajo", on: "Activadas", off: "Desactivadas", unread: "Sin leer", unreadCount_zero: "Estás al día", unreadCount_one: "{{count}} sin leer", unreadCount_other: "{{count}} sin leer", markAllRead: "Marcar leídas", empty: {title: "Aún no hay nada", message: "Aquí verás novedades sobre correcciones, contratos, documentos y pagos.", action: "Elegir tus alertas"}, permission: {title: "Recibe alertas del trabajo", message: "Entérate al instante de mensajes, decisiones y documentos por vencer.", allow: "Activar", dismiss: "Ahora no", deniedTitle: "Alertas desactivadas en este teléfono", deniedMessage: "Solo verás las novedades al abrir Daymark."}, settings: {open: "Ajustes de notificaciones", status: "Elige qué alertas recibir", note: "Al desactivar una se silencian sus alertas. Seguirás viendo las novedades en la app, con su contador."}, categories: {messages: {label: "Mensajes", description: "Mensajes y comentarios nuevos"}, corrections: {label: "Correcciones", description: "Solicitudes y decisiones"}, contracts: {label: "Contratos", description: "Enviados, cambiados o firmados"}, documents: {label: "Documentos", description: "Avisos de renovación"}, payroll: {label: "Nómina", description: "Un mes se cierra o se reabre"}, account: {label: "Soporte y cuenta", description: "Respuestas y exportaciones"}}};
+  title: "Notificaciones",
+  channelName: "Mensajes y novedades del trabajo",
+  on: "Activadas",
+  off: "Desactivadas",
+  unread: "Sin leer",
+  unreadCount_zero: "Estás al día",
+  unreadCount_one: "{{count}} sin leer",
+  unreadCount_other: "{{count}} sin leer",
+  markAllRead: "Marcar leídas",
+  empty: {
+    title: "Aún no hay nada",
+    message: "Aquí verás novedades sobre correcciones, contratos, documentos y pagos.",
+    action: "Elegir tus alertas",
+  },
+  permission: {
+    title: "Recibe alertas del trabajo",
+    message: "Entérate al instante de mensajes, decisiones y documentos por vencer.",
+    allow: "Activar",
+    dismiss: "Ahora no",
+    deniedTitle: "Alertas desactivadas en este teléfono",
+    deniedMessage: "Solo verás las novedades al abrir Daymark.",
+  },
+  settings: {
+    open: "Ajustes de notificaciones",
+    status: "Elige qué alertas recibir",
+    note: "Al desactivar una se silencian sus alertas. Seguirás viendo las novedades en la app, con su contador.",
+  },
+  categories: {
+    messages: { label: "Mensajes", description: "Mensajes y comentarios nuevos" },
+    corrections: { label: "Correcciones", description: "Solicitudes y decisiones" },
+    contracts: { label: "Contratos", description: "Enviados, cambiados o firmados" },
+    documents: { label: "Documentos", description: "Avisos de renovación" },
+    payroll: { label: "Nómina", description: "Un mes se cierra o se reabre" },
+    account: { label: "Soporte y cuenta", description: "Respuestas y exportaciones" },
+  },
+};

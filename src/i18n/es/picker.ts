@@ -1,2 +1,30 @@
 export const picker = {
-title: "Qué comer", optionCount_zero: "Aún no hay opciones", optionCount_one: "{{count}} opción", optionCount_other: "{{count}} opciones", prompt: {caption: "¿No te decides?", title: "Elijamos algo"}, empty: {caption: "Agrega algunas cosas que te gusten", title: "¿Qué te gusta?"}, shuffling: "Eligiendo…", result: "Hoy toca", resultAnnouncement: "Hoy toca {{label}}", pick: "Elegir", again: "Otra vez", options: "Tus opciones", addOption: "Agregar una opción", optionRequired: "Escribe un plato o un restaurante.", suggestionsTitle: "Ideas", suggestions: {sandwich: "Sándwich", pizza: "Pizza", salad: "Ensalada", tacos: "Tacos", noodles: "Fideos", curry: "Curry"}, errors: {duplicate_food_option: "Ya está en tu lista.", too_many_food_options: "Tu lista llegó al máximo de {{max}}. Quita una opción para agregar otra."}};
+  title: "Qué comer",
+  optionCount_zero: "Aún no hay opciones",
+  optionCount_one: "{{count}} opción",
+  optionCount_other: "{{count}} opciones",
+  prompt: { caption: "¿No te decides?", title: "Elijamos algo" },
+  empty: { caption: "Agrega algunas cosas que te gusten", title: "¿Qué te gusta?" },
+  shuffling: "Eligiendo…",
+  result: "Hoy toca",
+  resultAnnouncement: "Hoy toca {{label}}",
+  pick: "Elegir",
+  again: "Otra vez",
+  options: "Tus opciones",
+  addOption: "Agregar una opción",
+  optionRequired: "Escribe un plato o un restaurante.",
+  suggestionsTitle: "Ideas",
+  suggestions: {
+    sandwich: "Sándwich",
+    pizza: "Pizza",
+    salad: "Ensalada",
+    tacos: "Tacos",
+    noodles: "Fideos",
+    curry: "Curry",
+  },
+  errors: {
+    duplicate_food_option: "Ya está en tu lista.",
+    too_many_food_options:
+      "Tu lista llegó al máximo de {{max}}. Quita una opción para agregar otra.",
+  },
+};

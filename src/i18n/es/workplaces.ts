@@ -1,2 +1,54 @@
 export const workplaces = {
-roles: {worker: "Trabajador", admin: "Administrador", former: "Exmiembro"}, picker: {greeting: "Hola, {{name}}", emptyStatus: "Busquemos tu lugar de trabajo", status: "Elige un lugar de trabajo", emptyTitle: "Aún no tienes un lugar de trabajo", emptyMessage: "Únete a tu equipo con un código de invitación o crea el lugar de trabajo que administras.", add: "Agregar un lugar de trabajo"}, list: {title: "Lugares de trabajo", status_one: "{{count}} lugar de trabajo", status_other: "{{count}} lugares de trabajo"}, switcher: {title: "Tus lugares de trabajo", open: "{{name}}, cambiar de lugar de trabajo"}, join: {title: "Unirme a un equipo", description: "Tengo un código de invitación", message: "Pide el código de invitación a tu administrador. Tiene 6 letras y números.", label: "Código de invitación", submit: "Unirme", joined: "Te damos la bienvenida a {{name}}", codeIncomplete: "Escribe los 6 caracteres."}, create: {title: "Crear un equipo", description: "Administro un lugar de trabajo", status: "Tú lo administrarás", name: "Nombre del lugar de trabajo", namePlaceholder: "Cafetería, tienda u obra", timeZone: "Zona horaria", timeZonePlaceholder: "Elige una zona horaria", currency: "Moneda", currencyPlaceholder: "Elige una moneda", fixedNotice: "La zona horaria y la moneda no se pueden cambiar después del primer turno.", submit: "Crear equipo", created: "Ya puedes usar {{name}}", nameRequired: "Escribe el nombre del lugar de trabajo.", timeZoneRequired: "Elige una zona horaria.", currencyRequired: "Elige una moneda."}, errors: {admin_required: "Solo un administrador puede hacer eso.", other_admin_required: "Otro administrador debe hacerlo por ti.", membership_inactive: "Ya no eres miembro de este lugar de trabajo. Pide a un administrador que te reactive.", name_required: "Primero agrega tu nombre en Ajustes.", invite_code_unknown: "No encontramos ese código. Revísalo e inténtalo de nuevo.", invite_code_expired: "Ese código venció. Pide uno nuevo a tu administrador.", month_closed: "Ese mes está cerrado. Un administrador debe reabrirlo primero."}};
+  roles: { worker: "Trabajador", admin: "Administrador", former: "Exmiembro" },
+  picker: {
+    greeting: "Hola, {{name}}",
+    emptyStatus: "Busquemos tu lugar de trabajo",
+    status: "Elige un lugar de trabajo",
+    emptyTitle: "Aún no tienes un lugar de trabajo",
+    emptyMessage:
+      "Únete a tu equipo con un código de invitación o crea el lugar de trabajo que administras.",
+    add: "Agregar un lugar de trabajo",
+  },
+  list: {
+    title: "Lugares de trabajo",
+    status_one: "{{count}} lugar de trabajo",
+    status_other: "{{count}} lugares de trabajo",
+  },
+  switcher: { title: "Tus lugares de trabajo", open: "{{name}}, cambiar de lugar de trabajo" },
+  join: {
+    title: "Unirme a un equipo",
+    description: "Tengo un código de invitación",
+    message: "Pide el código de invitación a tu administrador. Tiene 6 letras y números.",
+    label: "Código de invitación",
+    submit: "Unirme",
+    joined: "Te damos la bienvenida a {{name}}",
+    codeIncomplete: "Escribe los 6 caracteres.",
+  },
+  create: {
+    title: "Crear un equipo",
+    description: "Administro un lugar de trabajo",
+    status: "Tú lo administrarás",
+    name: "Nombre del lugar de trabajo",
+    namePlaceholder: "Cafetería, tienda u obra",
+    timeZone: "Zona horaria",
+    timeZonePlaceholder: "Elige una zona horaria",
+    currency: "Moneda",
+    currencyPlaceholder: "Elige una moneda",
+    fixedNotice: "La zona horaria y la moneda no se pueden cambiar después del primer turno.",
+    submit: "Crear equipo",
+    created: "Ya puedes usar {{name}}",
+    nameRequired: "Escribe el nombre del lugar de trabajo.",
+    timeZoneRequired: "Elige una zona horaria.",
+    currencyRequired: "Elige una moneda.",
+  },
+  errors: {
+    admin_required: "Solo un administrador puede hacer eso.",
+    other_admin_required: "Otro administrador debe hacerlo por ti.",
+    membership_inactive:
+      "Ya no eres miembro de este lugar de trabajo. Pide a un administrador que te reactive.",
+    name_required: "Primero agrega tu nombre en Ajustes.",
+    invite_code_unknown: "No encontramos ese código. Revísalo e inténtalo de nuevo.",
+    invite_code_expired: "Ese código venció. Pide uno nuevo a tu administrador.",
+    month_closed: "Ese mes está cerrado. Un administrador debe reabrirlo primero.",
+  },
+};

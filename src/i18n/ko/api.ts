@@ -1,2 +1,27 @@
 export const api = {
-network: "Daymark에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.", timeout: "응답이 늦어지고 있어요. 다시 시도해 주세요.", unexpected: "문제가 생겼어요. 다시 시도해 주세요.", forbidden: "권한이 없어요.", conflict: "그사이 내용이 바뀌었어요. 확인하고 다시 시도해 주세요.", tooLarge: "용량이 너무 커서 보낼 수 없어요.", unsupportedType: "보낼 수 없는 파일 형식이에요.", invalidInput: "입력한 내용을 확인하고 다시 시도해 주세요.", throttled: "시도 횟수가 너무 많아요. 잠시 후 다시 시도해 주세요.", throttledSeconds_other: "시도 횟수가 너무 많아요. {{count}}초 후에 다시 시도해 주세요.", throttledMinutes_other: "시도 횟수가 너무 많아요. {{count}}분 후에 다시 시도해 주세요.", throttledHours_other: "시도 횟수가 너무 많아요. {{count}}시간 후에 다시 시도해 주세요.", errors: {unauthenticated: "로그인이 만료됐어요. 다시 로그인해 주세요.", not_found: "더 이상 볼 수 없는 항목이에요.", service_unavailable: "지금은 Daymark를 이용할 수 없어요. 잠시 후 다시 시도해 주세요.", internal_error: "서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요."}, fieldErrors: {required: "필수 항목이에요.", too_short: "너무 짧아요.", too_long: "너무 길어요.", out_of_range: "입력할 수 있는 범위를 벗어났어요.", invalid: "올바르지 않은 값이에요. 다시 확인해 주세요."}};
+  network: "Daymark에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.",
+  timeout: "응답이 늦어지고 있어요. 다시 시도해 주세요.",
+  unexpected: "문제가 생겼어요. 다시 시도해 주세요.",
+  forbidden: "권한이 없어요.",
+  conflict: "그사이 내용이 바뀌었어요. 확인하고 다시 시도해 주세요.",
+  tooLarge: "용량이 너무 커서 보낼 수 없어요.",
+  unsupportedType: "보낼 수 없는 파일 형식이에요.",
+  invalidInput: "입력한 내용을 확인하고 다시 시도해 주세요.",
+  throttled: "시도 횟수가 너무 많아요. 잠시 후 다시 시도해 주세요.",
+  throttledSeconds_other: "시도 횟수가 너무 많아요. {{count}}초 후에 다시 시도해 주세요.",
+  throttledMinutes_other: "시도 횟수가 너무 많아요. {{count}}분 후에 다시 시도해 주세요.",
+  throttledHours_other: "시도 횟수가 너무 많아요. {{count}}시간 후에 다시 시도해 주세요.",
+  errors: {
+    unauthenticated: "로그인이 만료됐어요. 다시 로그인해 주세요.",
+    not_found: "더 이상 볼 수 없는 항목이에요.",
+    service_unavailable: "지금은 Daymark를 이용할 수 없어요. 잠시 후 다시 시도해 주세요.",
+    internal_error: "서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요.",
+  },
+  fieldErrors: {
+    required: "필수 항목이에요.",
+    too_short: "너무 짧아요.",
+    too_long: "너무 길어요.",
+    out_of_range: "입력할 수 있는 범위를 벗어났어요.",
+    invalid: "올바르지 않은 값이에요. 다시 확인해 주세요.",
+  },
+};

@@ -1,2 +1,36 @@
 export const notifications = {
-title: "알림", channelName: "메시지 및 근무 알림", on: "켬", off: "끔", unread: "안 읽음", unreadCount_zero: "모두 확인했어요", unreadCount_other: "안 읽은 알림 {{count}}개", markAllRead: "모두 읽음", empty: {title: "아직 알림이 없어요", message: "정정, 계약서, 서류, 급여 소식이 여기에 표시돼요.", action: "받을 알림 선택"}, permission: {title: "근무 알림을 받아 보세요", message: "새 메시지, 요청 결과, 서류 만료를 바로 알려 드려요.", allow: "알림 켜기", dismiss: "나중에", deniedTitle: "휴대폰에서 알림이 꺼져 있어요", deniedMessage: "Daymark를 열어야 새 소식을 볼 수 있어요."}, settings: {open: "알림 설정", status: "받을 알림을 선택하세요", note: "끄면 해당 알림이 울리지 않아요. 새 소식과 배지는 앱에서 계속 볼 수 있어요."}, categories: {messages: {label: "메시지", description: "새 메시지와 댓글"}, corrections: {label: "정정 요청", description: "요청과 처리 결과"}, contracts: {label: "근로계약서", description: "발송, 변경, 서명"}, documents: {label: "서류", description: "갱신 알림"}, payroll: {label: "급여", description: "월 마감과 마감 해제"}, account: {label: "고객센터 및 계정", description: "답변과 데이터 내보내기"}}};
+  title: "알림",
+  channelName: "메시지 및 근무 알림",
+  on: "켬",
+  off: "끔",
+  unread: "안 읽음",
+  unreadCount_zero: "모두 확인했어요",
+  unreadCount_other: "안 읽은 알림 {{count}}개",
+  markAllRead: "모두 읽음",
+  empty: {
+    title: "아직 알림이 없어요",
+    message: "정정, 계약서, 서류, 급여 소식이 여기에 표시돼요.",
+    action: "받을 알림 선택",
+  },
+  permission: {
+    title: "근무 알림을 받아 보세요",
+    message: "새 메시지, 요청 결과, 서류 만료를 바로 알려 드려요.",
+    allow: "알림 켜기",
+    dismiss: "나중에",
+    deniedTitle: "휴대폰에서 알림이 꺼져 있어요",
+    deniedMessage: "Daymark를 열어야 새 소식을 볼 수 있어요.",
+  },
+  settings: {
+    open: "알림 설정",
+    status: "받을 알림을 선택하세요",
+    note: "끄면 해당 알림이 울리지 않아요. 새 소식과 배지는 앱에서 계속 볼 수 있어요.",
+  },
+  categories: {
+    messages: { label: "메시지", description: "새 메시지와 댓글" },
+    corrections: { label: "정정 요청", description: "요청과 처리 결과" },
+    contracts: { label: "근로계약서", description: "발송, 변경, 서명" },
+    documents: { label: "서류", description: "갱신 알림" },
+    payroll: { label: "급여", description: "월 마감과 마감 해제" },
+    account: { label: "고객센터 및 계정", description: "답변과 데이터 내보내기" },
+  },
+};

@@ -1,2 +1,28 @@
 export const picker = {
-title: "오늘 뭐 먹지", optionCount_zero: "아직 메뉴가 없어요", optionCount_other: "메뉴 {{count}}개", prompt: {caption: "못 고르겠나요?", title: "골라 드릴게요"}, empty: {caption: "좋아하는 메뉴를 추가해 보세요", title: "뭐가 좋을까요?"}, shuffling: "고르는 중…", result: "오늘의 메뉴는", resultAnnouncement: "오늘의 메뉴는 {{label}}", pick: "고르기", again: "다시", options: "내 메뉴", addOption: "메뉴 추가", optionRequired: "음식이나 식당 이름을 입력해 주세요.", suggestionsTitle: "추천", suggestions: {sandwich: "샌드위치", pizza: "피자", salad: "샐러드", tacos: "타코", noodles: "국수", curry: "카레"}, errors: {duplicate_food_option: "이미 목록에 있어요.", too_many_food_options: "메뉴는 {{max}}개까지예요. 더 추가하려면 하나를 삭제해 주세요."}};
+  title: "오늘 뭐 먹지",
+  optionCount_zero: "아직 메뉴가 없어요",
+  optionCount_other: "메뉴 {{count}}개",
+  prompt: { caption: "못 고르겠나요?", title: "골라 드릴게요" },
+  empty: { caption: "좋아하는 메뉴를 추가해 보세요", title: "뭐가 좋을까요?" },
+  shuffling: "고르는 중…",
+  result: "오늘의 메뉴는",
+  resultAnnouncement: "오늘의 메뉴는 {{label}}",
+  pick: "고르기",
+  again: "다시",
+  options: "내 메뉴",
+  addOption: "메뉴 추가",
+  optionRequired: "음식이나 식당 이름을 입력해 주세요.",
+  suggestionsTitle: "추천",
+  suggestions: {
+    sandwich: "샌드위치",
+    pizza: "피자",
+    salad: "샐러드",
+    tacos: "타코",
+    noodles: "국수",
+    curry: "카레",
+  },
+  errors: {
+    duplicate_food_option: "이미 목록에 있어요.",
+    too_many_food_options: "메뉴는 {{max}}개까지예요. 더 추가하려면 하나를 삭제해 주세요.",
+  },
+};

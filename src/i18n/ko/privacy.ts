@@ -1,2 +1,89 @@
 export const privacy = {
-download: {title: "내 데이터 내려받기", status: "모든 근무지의 데이터를 ZIP 파일 하나로", contents: "포함되는 내용", records: {title: "근무 기록", message: "근무, 정정, 시급, 월별 합계"}, contracts: {title: "근로계약서", message: "모든 버전과 서명된 PDF"}, documents: {title: "서류", message: "제출한 사진"}, messages: {title: "메시지", message: "내가 보낸 글과 사진"}, account: {title: "계정", message: "프로필, 메뉴 목록, 문의 내역"}, hint: "서류 사진이 들어 있으니 안전한 곳에 보관해 주세요.", action: "내려받기", preparing: "파일을 준비하고 있어요. 사진이 많으면 1분쯤 걸릴 수 있어요.", failed: "데이터를 내려받지 못했어요. 인터넷 연결을 확인하고 다시 시도해 주세요. 한 시간에 5번까지 받을 수 있어요.", fileName: "Daymark 데이터.zip"}, deletion: {title: "데이터 삭제 요청", status: "14일 안에 취소할 수 있어요", requestedTitle: "데이터 삭제", requestedStatus: "요청됨", lock: {title: "계정이 바로 잠겨요", message: "출퇴근 기록과 메시지 전송을 할 수 없어요. 로그인, 조회, 데이터 내려받기, 문의, 취소는 할 수 있어요."}, erasedOn: "{{date}}에 삭제", erased: {account: "로그인 정보, 이메일, 기기", messages: "메시지와 사진", documents: "서류와 사진", other: "알림, 메뉴 목록, 문의 내역"}, kept: "근무지에서 보관", keptUntil: "{{date}}까지", keptHint: "사업주는 이름, 근무, 정정, 시급, 계약서와 그 이력 등 근무 기록을 보관해야 해요. 표시된 날짜에 이 기록도 삭제돼요.", downloadFirst: "내 데이터 먼저 내려받기", action: "계정 삭제", confirmTitle: "계정을 삭제할까요?", confirmMessage: "지금 잠기고 {{date}}에 삭제돼요. 그때까지는 취소할 수 있지만 그 후에는 되돌릴 수 없어요.", confirm: "삭제 요청", keep: "계정 유지", requested: "삭제를 요청했어요"}, blockers: {title: "먼저 할 일", hint: "계속하려면 ‘먼저 할 일’을 마쳐 주세요.", openShift: "퇴근하기", openShiftMessage: "{{workplace}}에서 {{date}}부터 근무 중", handover: "다른 사람을 관리자로 지정", handoverMessage: "{{workplace}}의 유일한 관리자예요", handoverWhileLocked: "{{workplace}}의 유일한 관리자예요. 다른 관리자가 없으면 계정이 삭제될 때 근무지도 닫혀요.", tapsMessage: "인터넷에 연결하고 전송될 때까지 기다려 주세요", messagesMessage: "보내거나 삭제해 주세요"}, locked: {pill: "잠김", title: "계정이 잠겨 있어요", message: "데이터 삭제를 요청해서 출퇴근 기록과 메시지 전송을 할 수 없어요.", messageWithDate: "{{date}}에 삭제돼요. 그때까지 출퇴근 기록과 메시지 전송을 할 수 없어요.", details: "삭제되는 항목 보기", cancel: "삭제 취소", cancelled: "삭제를 취소했어요", cancelledMessage: "계정을 전처럼 쓸 수 있어요.", cancelFailed: "삭제를 취소하지 못했어요"}, exports: {title: "삭제된 계정", status: "보관해야 하는 근무 기록", dates: "{{erasureDate}} 삭제 · {{purgeDate}}까지 보관", download: "{{name}}님의 기록 내려받기", preparing: "준비 중", hint: "ZIP 파일마다 구성원의 근무, 정정, 시급, 계약서가 들어 있어요. 표시된 날짜에 파일과 기록이 영구 삭제돼요.", empty: {title: "삭제된 계정이 없어요", message: "구성원이 계정을 삭제하면 여기에서 근무 기록을 내려받을 수 있어요."}, failed: "기록을 내려받지 못했어요", failedMessage: "인터넷 연결을 확인하고 다시 시도해 주세요.", fileName: "{{name}} 근무 기록.zip"}, errors: {deletion_blocked: "퇴근하지 않은 근무가 있거나, 다른 관리자가 필요한 근무지가 있어요."}};
+  download: {
+    title: "내 데이터 내려받기",
+    status: "모든 근무지의 데이터를 ZIP 파일 하나로",
+    contents: "포함되는 내용",
+    records: { title: "근무 기록", message: "근무, 정정, 시급, 월별 합계" },
+    contracts: { title: "근로계약서", message: "모든 버전과 서명된 PDF" },
+    documents: { title: "서류", message: "제출한 사진" },
+    messages: { title: "메시지", message: "내가 보낸 글과 사진" },
+    account: { title: "계정", message: "프로필, 메뉴 목록, 문의 내역" },
+    hint: "서류 사진이 들어 있으니 안전한 곳에 보관해 주세요.",
+    action: "내려받기",
+    preparing: "파일을 준비하고 있어요. 사진이 많으면 1분쯤 걸릴 수 있어요.",
+    failed:
+      "데이터를 내려받지 못했어요. 인터넷 연결을 확인하고 다시 시도해 주세요. 한 시간에 5번까지 받을 수 있어요.",
+    fileName: "Daymark 데이터.zip",
+  },
+  deletion: {
+    title: "데이터 삭제 요청",
+    status: "14일 안에 취소할 수 있어요",
+    requestedTitle: "데이터 삭제",
+    requestedStatus: "요청됨",
+    lock: {
+      title: "계정이 바로 잠겨요",
+      message:
+        "출퇴근 기록과 메시지 전송을 할 수 없어요. 로그인, 조회, 데이터 내려받기, 문의, 취소는 할 수 있어요.",
+    },
+    erasedOn: "{{date}}에 삭제",
+    erased: {
+      account: "로그인 정보, 이메일, 기기",
+      messages: "메시지와 사진",
+      documents: "서류와 사진",
+      other: "알림, 메뉴 목록, 문의 내역",
+    },
+    kept: "근무지에서 보관",
+    keptUntil: "{{date}}까지",
+    keptHint:
+      "사업주는 이름, 근무, 정정, 시급, 계약서와 그 이력 등 근무 기록을 보관해야 해요. 표시된 날짜에 이 기록도 삭제돼요.",
+    downloadFirst: "내 데이터 먼저 내려받기",
+    action: "계정 삭제",
+    confirmTitle: "계정을 삭제할까요?",
+    confirmMessage:
+      "지금 잠기고 {{date}}에 삭제돼요. 그때까지는 취소할 수 있지만 그 후에는 되돌릴 수 없어요.",
+    confirm: "삭제 요청",
+    keep: "계정 유지",
+    requested: "삭제를 요청했어요",
+  },
+  blockers: {
+    title: "먼저 할 일",
+    hint: "계속하려면 ‘먼저 할 일’을 마쳐 주세요.",
+    openShift: "퇴근하기",
+    openShiftMessage: "{{workplace}}에서 {{date}}부터 근무 중",
+    handover: "다른 사람을 관리자로 지정",
+    handoverMessage: "{{workplace}}의 유일한 관리자예요",
+    handoverWhileLocked:
+      "{{workplace}}의 유일한 관리자예요. 다른 관리자가 없으면 계정이 삭제될 때 근무지도 닫혀요.",
+    tapsMessage: "인터넷에 연결하고 전송될 때까지 기다려 주세요",
+    messagesMessage: "보내거나 삭제해 주세요",
+  },
+  locked: {
+    pill: "잠김",
+    title: "계정이 잠겨 있어요",
+    message: "데이터 삭제를 요청해서 출퇴근 기록과 메시지 전송을 할 수 없어요.",
+    messageWithDate: "{{date}}에 삭제돼요. 그때까지 출퇴근 기록과 메시지 전송을 할 수 없어요.",
+    details: "삭제되는 항목 보기",
+    cancel: "삭제 취소",
+    cancelled: "삭제를 취소했어요",
+    cancelledMessage: "계정을 전처럼 쓸 수 있어요.",
+    cancelFailed: "삭제를 취소하지 못했어요",
+  },
+  exports: {
+    title: "삭제된 계정",
+    status: "보관해야 하는 근무 기록",
+    dates: "{{erasureDate}} 삭제 · {{purgeDate}}까지 보관",
+    download: "{{name}}님의 기록 내려받기",
+    preparing: "준비 중",
+    hint: "ZIP 파일마다 구성원의 근무, 정정, 시급, 계약서가 들어 있어요. 표시된 날짜에 파일과 기록이 영구 삭제돼요.",
+    empty: {
+      title: "삭제된 계정이 없어요",
+      message: "구성원이 계정을 삭제하면 여기에서 근무 기록을 내려받을 수 있어요.",
+    },
+    failed: "기록을 내려받지 못했어요",
+    failedMessage: "인터넷 연결을 확인하고 다시 시도해 주세요.",
+    fileName: "{{name}} 근무 기록.zip",
+  },
+  errors: {
+    deletion_blocked: "퇴근하지 않은 근무가 있거나, 다른 관리자가 필요한 근무지가 있어요.",
+  },
+};

@@ -1,2 +1,45 @@
 export const settings = {
-sections: {account: "계정", preferences: "환경설정", help: "도움말 및 개인정보"}, version: "Daymark {{version}}", profile: {title: "프로필", emailHint: "이 주소로 로그인해요.", saved: "프로필을 저장했어요"}, password: {title: "비밀번호", notSet: "설정 안 함", current: "현재 비밀번호", new: "새 비밀번호", hint: "{{count}}자 이상 입력해 주세요. 저장하면 다른 기기에서 로그아웃돼요.", submit: "비밀번호 저장", saved: "비밀번호를 저장했어요", forgot: "잊으셨나요? 이메일로 코드 받기", confirmTitle: "먼저 본인 확인이 필요해요", confirmMessage: "{{email}} 주소로 6자리 코드를 보내 드려요. 확인 후 비밀번호를 정할 수 있어요."}, appearance: {title: "화면 모드", light: "라이트", dark: "다크", system: "시스템 설정", hint: "휴대폰 설정을 따라요"}, language: {title: "언어", system: "시스템 설정", systemHint: "휴대폰 설정을 따라요: {{language}}", note: "알림, 이메일, 내가 서명하는 계약서에도 이 언어가 쓰여요. 사람들이 직접 쓴 글은 번역되지 않아요."}, signOut: {label: "로그아웃", title: "로그아웃할까요?", message: "다시 로그인하려면 비밀번호나 이메일 코드가 필요해요."}, unsent: {taps_other: "출퇴근 {{count}}건이 아직 동기화되지 않았어요", messages_other: "메시지 {{count}}개를 아직 보내지 못했어요", notice: "이 휴대폰에서 다시 로그인할 때까지 전송되지 않아요."}, signOutEverywhere: {label: "모든 기기에서 로그아웃", title: "모든 기기에서 로그아웃할까요?", message: "이 휴대폰과 다른 모든 기기에서 로그아웃돼요."}};
+  sections: { account: "계정", preferences: "환경설정", help: "도움말 및 개인정보" },
+  version: "Daymark {{version}}",
+  profile: { title: "프로필", emailHint: "이 주소로 로그인해요.", saved: "프로필을 저장했어요" },
+  password: {
+    title: "비밀번호",
+    notSet: "설정 안 함",
+    current: "현재 비밀번호",
+    new: "새 비밀번호",
+    hint: "{{count}}자 이상 입력해 주세요. 저장하면 다른 기기에서 로그아웃돼요.",
+    submit: "비밀번호 저장",
+    saved: "비밀번호를 저장했어요",
+    forgot: "잊으셨나요? 이메일로 코드 받기",
+    confirmTitle: "먼저 본인 확인이 필요해요",
+    confirmMessage: "{{email}} 주소로 6자리 코드를 보내 드려요. 확인 후 비밀번호를 정할 수 있어요.",
+  },
+  appearance: {
+    title: "화면 모드",
+    light: "라이트",
+    dark: "다크",
+    system: "시스템 설정",
+    hint: "휴대폰 설정을 따라요",
+  },
+  language: {
+    title: "언어",
+    system: "시스템 설정",
+    systemHint: "휴대폰 설정을 따라요: {{language}}",
+    note: "알림, 이메일, 내가 서명하는 계약서에도 이 언어가 쓰여요. 사람들이 직접 쓴 글은 번역되지 않아요.",
+  },
+  signOut: {
+    label: "로그아웃",
+    title: "로그아웃할까요?",
+    message: "다시 로그인하려면 비밀번호나 이메일 코드가 필요해요.",
+  },
+  unsent: {
+    taps_other: "출퇴근 {{count}}건이 아직 동기화되지 않았어요",
+    messages_other: "메시지 {{count}}개를 아직 보내지 못했어요",
+    notice: "이 휴대폰에서 다시 로그인할 때까지 전송되지 않아요.",
+  },
+  signOutEverywhere: {
+    label: "모든 기기에서 로그아웃",
+    title: "모든 기기에서 로그아웃할까요?",
+    message: "이 휴대폰과 다른 모든 기기에서 로그아웃돼요.",
+  },
+};

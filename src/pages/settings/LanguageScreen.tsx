@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useLocales } from "expo-localization";
 import { Global } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,11 +7,12 @@ import { View } from "react-native";
 
 import { Header, MenuRow, OptionRow, RowGroup, Screen, Text } from "../../components";
 import { useLanguage, useLanguagePreference } from "../../i18n/LanguageProvider";
-import { getDeviceLanguage, LANGUAGE_NAMES, LANGUAGES } from "../../i18n/languages";
+import { LANGUAGE_NAMES, LANGUAGES, selectDeviceLanguage } from "../../i18n/languages";
 
 export function LanguageScreen(): ReactNode {
   const { t } = useTranslation();
   const { preference, setPreference } = useLanguagePreference();
+  const deviceLanguage = selectDeviceLanguage(useLocales());
 
   return (
     <Screen header={<Header title={t("settings.language.title")} />}>
@@ -19,7 +21,7 @@ export function LanguageScreen(): ReactNode {
           <OptionRow
             label={t("settings.language.system")}
             description={t("settings.language.systemHint", {
-              language: LANGUAGE_NAMES[getDeviceLanguage()],
+              language: LANGUAGE_NAMES[deviceLanguage],
             })}
             selected={preference === "system"}
             onPress={() => setPreference("system")}
