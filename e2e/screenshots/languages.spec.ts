@@ -6,7 +6,7 @@ import { capture, expect, test } from "../support";
 import { getButton } from "../support/forms";
 
 const LOCALES = [
-  { locale: "ko-KR", text: ko, dayLabel: /^3월 17일/ },
+  { locale: "ko-KR", text: ko, dayLabel: /^3월 17일 수요일/ },
   { locale: "es-MX", text: es, dayLabel: /^miércoles, 17 de marzo/ },
 ];
 

@@ -8,7 +8,7 @@ export const auth = {
     greeting: { morning: "Buenos días", afternoon: "Buenas tardes", evening: "Buenas noches" },
     tagline: "Tus horas, contratos y equipo en un solo lugar.",
     submit: "Iniciar sesión",
-    useCode: "Recibir un código por correo",
+    useCode: "Entrar con un código",
     forgotPassword: "¿Olvidaste tu contraseña?",
     newHere: "¿Primera vez?",
     createAccount: "Crea una cuenta",

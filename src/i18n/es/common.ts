@@ -12,7 +12,7 @@ export const common = {
   retry: "Reintentar",
   save: "Guardar",
   saved: "Guardado",
-  share: "Compartir",
+  share: "Enviar",
   loading: "Cargando",
   openSettings: "Abrir ajustes",
   removeItem: "Quitar {{label}}",

@@ -7,7 +7,7 @@ export const contracts = {
   status: {
     draft: "Borrador",
     toSign: "Por firmar",
-    awaitingWorker: "Espera firma",
+    awaitingWorker: "Pendiente",
     proposed: "Propuesta",
     unsigned: "Sin firmar",
     signed: "Firmado",

@@ -158,7 +158,7 @@ export const corrections = {
   },
   reminder: {
     title: "¿Sigues trabajando?",
-    row: "Recordatorio de salida",
+    row: "Aviso de salida",
     status: "Te avisa para que no olvides la salida",
     off: "Desactivado",
     after_one: "Tras {{count}} hora",

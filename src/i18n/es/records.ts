@@ -25,7 +25,7 @@ export const records = {
   },
   stackedDuration: "{{hours}}h\n{{minutes}}m",
   marks: {
-    working: "Trabajando",
+    working: "En turno",
     needsCorrection: "Por corregir",
     notRecorded: "No registrado",
     pendingSync: "Sin sincronizar",

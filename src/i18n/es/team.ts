@@ -1,6 +1,6 @@
 export const team = {
   presence: {
-    working: "Trabajando",
+    working: "En turno",
     off: "Sin turno",
     since: "Entrada {{time}}",
     ended: "Salida {{time}}",
@@ -44,7 +44,7 @@ export const team = {
     copy: "Copiar",
     copyLabel: "Copiar código de invitación",
     copied: "Código copiado",
-    shareLabel: "Compartir código de invitación",
+    shareLabel: "Enviar código de invitación",
     shareFailed: "No se pudo compartir el código. Inténtalo de nuevo.",
     shareText:
       "Únete a {{workplace}} en Daymark. Abre la app, elige “Unirme a un equipo” y escribe {{code}}. El código vale hasta el {{time}}.",
