@@ -19,11 +19,11 @@ it.each([
   "2026-03-06T09:30:00Z",
   "2026-03-06T09:30",
 ])("shows the wall-clock time of %s", (timestamp) => {
-  expect(formatTime(timestamp)).toBe("9:30 AM");
+  expect(formatTime(timestamp)).toBe("9:30\u00A0AM");
 });
 
 it("shows seconds", () => {
-  expect(formatTimeWithSeconds("2027-01-13T12:30:41+09:00")).toBe("12:30:41 PM");
+  expect(formatTimeWithSeconds("2027-01-13T12:30:41+09:00")).toBe("12:30:41\u00A0PM");
 });
 
 it.each(["2027-05-01", "2027-05-01T00:10:00+14:00", "2027-05-01T23:50:00-11:00"])(
@@ -38,8 +38,8 @@ it("formats a month", () => {
 });
 
 it.each([
-  ["2025-07-13T22:00:00+09:00", "6:30 PM – 10:00 PM"],
-  ["2025-07-14T07:10:00+09:00", "6:30 PM – Mon 7:10 AM"],
+  ["2025-07-13T22:00:00+09:00", "6:30\u00A0PM – 10:00\u00A0PM"],
+  ["2025-07-14T07:10:00+09:00", "6:30\u00A0PM – Mon 7:10\u00A0AM"],
 ])("formats a range that ends at %s", (end, expected) => {
   expect(formatTimeRange("2025-07-13T18:30:00+09:00", end)).toBe(expected);
 });

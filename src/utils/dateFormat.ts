@@ -47,12 +47,14 @@ export function formatMonth(month: string): string {
 
 function formatClock(timestamp: string, second?: "2-digit"): string {
   const hourCycle = getHourCycle();
-  return formatFields(parseWallClock(timestamp), {
+  const text = formatFields(parseWallClock(timestamp), {
     hour: "numeric",
     minute: "2-digit",
     second,
     hourCycle,
   });
+  // A line never breaks between "9:10" and "AM".
+  return text.replaceAll(" ", "\u00A0");
 }
 
 /** "9:10 AM" or "09:10". */

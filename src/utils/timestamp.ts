@@ -9,6 +9,12 @@ export function createTimestamp(instant: Date | number, utcOffsetMinutes: number
   return `${wallClock.toISOString().slice(0, 19)}${utcOffsetMinutes < 0 ? "-" : "+"}${offset}`;
 }
 
+/** The same instant on the phone's wall clock, for what belongs to no workplace. */
+export function convertToPhoneTimestamp(timestamp: string): string {
+  const instant = new Date(timestamp);
+  return createTimestamp(instant, -instant.getTimezoneOffset());
+}
+
 /** A `Date` whose UTC fields are the wall-clock values of `timestamp`, ignoring its offset. */
 export function parseWallClock(timestamp: string): Date {
   return new Date(`${timestamp.replace(/(\.\d+)?(Z|[+-]\d\d:\d\d)?$/, "")}Z`);

@@ -75,7 +75,7 @@ export const privacy = {
   exports: {
     title: "Cuentas eliminadas",
     status: "Registros que debes conservar",
-    dates: "Eliminada el {{erasureDate}} · Se conserva hasta el {{purgeDate}}",
+    dates: "Eliminada el {{erasureDate}}\nSe conserva hasta el {{purgeDate}}",
     download: "Descargar los registros de {{name}}",
     preparing: "Preparando",
     hint: "Cada ZIP contiene los turnos, correcciones, tarifas y contratos de esa persona. En la fecha indicada, el archivo y los registros se eliminan para siempre.",

@@ -71,7 +71,7 @@ export const privacy = {
   exports: {
     title: "삭제된 계정",
     status: "보관해야 하는 근무 기록",
-    dates: "{{erasureDate}} 삭제 · {{purgeDate}}까지 보관",
+    dates: "{{erasureDate}} 삭제\n{{purgeDate}}까지 보관",
     download: "{{name}}님의 기록 내려받기",
     preparing: "준비 중",
     hint: "ZIP 파일마다 구성원의 근무, 정정, 시급, 계약서가 들어 있어요. 표시된 날짜에 파일과 기록이 영구 삭제돼요.",

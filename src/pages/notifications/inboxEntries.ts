@@ -1,6 +1,6 @@
 import type { NotificationResponse } from "../../api/generated/types.gen";
 import {
-  createTimestamp,
+  convertToPhoneTimestamp,
   formatDayLabel,
   getDate,
   getToday,
@@ -16,9 +16,7 @@ export interface InboxEntry {
 
 /** A notification without a workplace has no zone of its own, so it takes the phone's. */
 function getDisplayTimestamp({ createdAt, target }: NotificationResponse): string {
-  if (target.workplaceId) return createdAt;
-  const instant = new Date(createdAt);
-  return createTimestamp(instant, -instant.getTimezoneOffset());
+  return target.workplaceId ? createdAt : convertToPhoneTimestamp(createdAt);
 }
 
 export function buildInboxEntries(notifications: NotificationResponse[]): InboxEntry[] {

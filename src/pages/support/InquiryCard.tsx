@@ -4,14 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import type { InquiryResponse } from "../../api/generated/types.gen";
 import { Card, IconTile, Pill, Row, Stack, Text } from "../../components";
-import { createTimestamp, formatDate } from "../../utils";
+import { convertToPhoneTimestamp, formatDate } from "../../utils";
 
 const CATEGORY_ICONS = { bug: Warning2, account: User, other: MessageQuestion };
 
 /** An inquiry belongs to no workplace, so its dates are those of the phone's zone. */
 function formatPhoneDate(timestamp: string): string {
-  const instant = new Date(timestamp);
-  return formatDate(createTimestamp(instant, -instant.getTimezoneOffset()));
+  return formatDate(convertToPhoneTimestamp(timestamp));
 }
 
 export function InquiryCard({ inquiry }: { inquiry: InquiryResponse }): ReactNode {
