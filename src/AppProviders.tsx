@@ -12,16 +12,22 @@ import { ReminderCanceller } from "./pages/corrections/reminder/ReminderSchedule
 import { SessionProvider, useSessionState } from "./services/session/SessionProvider";
 import { SignedInProviders } from "./services/SignedInProviders";
 import { UserStoreProvider } from "./services/storage/UserStoreProvider";
+import { UserStoreRegistry } from "./services/storage/userStoreRegistry";
 import { ThemeProvider } from "./theme";
 
 export interface AppProvidersProps {
   adapters: DeviceAdapters;
   apiUrl: string;
+  /** Defaults to the stores of this process. */
+  userStores?: UserStoreRegistry;
 }
+
+const processUserStores = new UserStoreRegistry();
 
 export function AppProviders({
   adapters,
   apiUrl,
+  userStores = processUserStores,
   children,
 }: PropsWithChildren<AppProvidersProps>): ReactNode {
   return (
@@ -31,7 +37,7 @@ export function AppProviders({
           <DeviceProvider adapters={adapters}>
             <LanguageProvider>
               <ThemeProvider>
-                <UserStoreProvider>
+                <UserStoreProvider registry={userStores}>
                   <SessionProvider apiUrl={apiUrl}>
                     <View style={styles.fill} onLayout={() => hideSplashScreen()}>
                       <ErrorBoundary>

@@ -8,6 +8,7 @@ import Toast, {
   type ToastShowParams,
 } from "react-native-toast-message";
 
+import { getErrorMessage } from "../api/errors";
 import { createStyles, radii, spacing, type Tone } from "../theme";
 import { playHaptic } from "./haptics";
 import { RowContent } from "./ListRow";
@@ -56,6 +57,10 @@ export function showToast({ title, message, type = "success", icon, onPress }: T
     },
   };
   Toast.show(activeToast);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ type: "error", title: getErrorMessage(error) });
 }
 
 function ToastCard({

@@ -5,8 +5,9 @@ import type { ReactElement } from "react";
 
 import { createFakeAdapters, type FakeAdapters } from "../../dev/jest";
 import type { MeResponse } from "../api/generated/types.gen";
-import { AppProviders } from "../AppProviders";
+import { AppProviders, type AppProvidersProps } from "../AppProviders";
 import { writeSession } from "../services/session/sessionStorage";
+import { UserStoreRegistry } from "../services/storage/userStoreRegistry";
 import { createMe } from "./factories";
 import { fakeNetwork } from "./FakeNetwork";
 import { FakeSocket } from "./FakeSocket";
@@ -31,7 +32,7 @@ export interface RenderResult {
 
 /** Stores a session for `me`, then mounts `createRoot` and waits until `isReady`. */
 export async function renderRoot(
-  createRoot: (adapters: FakeAdapters) => ReactElement,
+  createRoot: (props: AppProvidersProps) => ReactElement,
   isReady: () => boolean,
   { me = createMe(), workplaceId, adapters = createFakeAdapters() }: RenderOptions,
 ): Promise<RenderResult> {
@@ -46,7 +47,7 @@ export async function renderRoot(
   }
 
   async function mountRoot(): Promise<void> {
-    render(createRoot(adapters));
+    render(createRoot({ adapters, apiUrl: API_URL, userStores: new UserStoreRegistry() }));
     await waitFor(() => expect(isReady()).toBe(true), { interval: 5 });
   }
 
@@ -76,10 +77,10 @@ export async function renderScreen(
   const navigationActions: NavigationAction[] = [];
   let isReady = false;
 
-  function createRoot(adapters: FakeAdapters): ReactElement {
+  function createRoot(props: AppProvidersProps): ReactElement {
     isReady = false;
     return (
-      <AppProviders adapters={adapters} apiUrl={API_URL}>
+      <AppProviders {...props}>
         <NavigationContainer
           onReady={() => (isReady = true)}
           onUnhandledAction={(action) => navigationActions.push(action)}

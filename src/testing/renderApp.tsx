@@ -2,7 +2,6 @@ import { act } from "@testing-library/react-native";
 
 import { App } from "../App";
 import { type Destination, navigationRef, openScreen } from "../routes/navigation";
-import { API_URL } from "./mockServer";
 import { type RenderOptions, type RenderResult, renderRoot } from "./render";
 
 /** Renders the whole app, and opens `destination` if one is given. */
@@ -11,7 +10,7 @@ export async function renderApp({
   ...options
 }: RenderOptions & { destination?: Destination } = {}): Promise<RenderResult> {
   const result = await renderRoot(
-    (adapters) => <App adapters={adapters} apiUrl={API_URL} />,
+    (props) => <App {...props} />,
     () => navigationRef.isReady(),
     options,
   );

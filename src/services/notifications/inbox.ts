@@ -7,7 +7,6 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 
-import { getErrorMessage } from "../../api/errors";
 import {
   listNotificationsInfiniteOptions,
   listNotificationsInfiniteQueryKey,
@@ -15,7 +14,7 @@ import {
   markNotificationReadMutation,
 } from "../../api/generated/@tanstack/react-query.gen";
 import type { InboxResponse, NotificationResponse } from "../../api/generated/types.gen";
-import { showToast } from "../../components";
+import { showErrorToast } from "../../components";
 
 type CachedInbox = InfiniteData<InboxResponse>;
 type Inbox = Omit<InboxResponse, "nextCursor">;
@@ -87,7 +86,7 @@ export function useMarkAllRead(): () => void {
     },
     onError(error, _variables, previousInbox) {
       queryClient.setQueryData(queryKey, previousInbox);
-      showToast({ type: "error", title: getErrorMessage(error) });
+      showErrorToast(error);
     },
     onSuccess: () => refetchInbox(queryClient),
   });

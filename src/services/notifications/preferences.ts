@@ -6,14 +6,13 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { getErrorMessage } from "../../api/errors";
 import {
   getNotificationPreferencesOptions,
   getNotificationPreferencesQueryKey,
   updateNotificationPreferenceMutation,
 } from "../../api/generated/@tanstack/react-query.gen";
 import type { NotificationPreferences, PreferenceUpdate } from "../../api/generated/types.gen";
-import { showToast } from "../../components";
+import { showErrorToast } from "../../components";
 
 const MUTATION_KEY = ["updateNotificationPreference"];
 
@@ -36,7 +35,7 @@ export function usePreferenceEditor(): PreferenceEditor {
     scope: { id: "notificationPreferences" },
     onSuccess: (preferences) =>
       queryClient.setQueryData(getNotificationPreferencesQueryKey(), preferences),
-    onError: (error) => showToast({ type: "error", title: getErrorMessage(error) }),
+    onError: showErrorToast,
   });
   const pendingUpdates = useMutationState({
     filters: { mutationKey: MUTATION_KEY, status: "pending" },

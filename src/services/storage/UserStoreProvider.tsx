@@ -1,38 +1,20 @@
-import { createContext, type PropsWithChildren, type ReactNode, useState } from "react";
+import { createContext, type PropsWithChildren, type ReactNode } from "react";
 
 import { useRequiredContext } from "../../hooks/useRequiredContext";
 import { useSession } from "../session/SessionProvider";
-import {
-  createUserStore,
-  getUserStoreKey,
-  type UserStore,
-  type UserStoreDefinition,
-} from "./userStore";
+import type { UserStore, UserStoreDefinition } from "./userStore";
+import type { UserStoreRegistry } from "./userStoreRegistry";
 
-type GetUserStore = <Data>(
-  definition: UserStoreDefinition<Data>,
-  userId: string,
-) => UserStore<Data>;
+const UserStoreContext = createContext<UserStoreRegistry | null>(null);
 
-const UserStoreContext = createContext<GetUserStore | null>(null);
+type Props = PropsWithChildren<{ registry: UserStoreRegistry }>;
 
-function createStoreRegistry(): GetUserStore {
-  const stores = new Map<string, unknown>();
-  return <Data,>(definition: UserStoreDefinition<Data>, userId: string) => {
-    const key = getUserStoreKey(definition.name, userId);
-    if (!stores.has(key)) stores.set(key, createUserStore(definition, userId));
-    return stores.get(key) as UserStore<Data>;
-  };
-}
-
-/** Keeps one store per storage key across sessions, so that two writers never race for a key. */
-export function UserStoreProvider({ children }: PropsWithChildren): ReactNode {
-  const [getUserStore] = useState(createStoreRegistry);
-  return <UserStoreContext value={getUserStore}>{children}</UserStoreContext>;
+export function UserStoreProvider({ registry, children }: Props): ReactNode {
+  return <UserStoreContext value={registry}>{children}</UserStoreContext>;
 }
 
 /** Returns the signed-in user's store. Read it in a component with zustand's `useStore`. */
 export function useUserStore<Data>(definition: UserStoreDefinition<Data>): UserStore<Data> {
-  const getUserStore = useRequiredContext(UserStoreContext, "UserStoreProvider");
-  return getUserStore(definition, useSession().userId);
+  const registry = useRequiredContext(UserStoreContext, "UserStoreProvider");
+  return registry.getStore(definition, useSession().userId);
 }
