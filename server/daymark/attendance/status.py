@@ -19,7 +19,7 @@ from daymark.attendance.responses import (
 )
 from daymark.attendance.schemas import AttendanceStatusResponse, LastTapResponse
 from daymark.core.context import Context
-from daymark.core.dates import get_day_start, get_utc_offset_minutes
+from daymark.core.dates import get_day_start, get_utc_offset_minutes, get_week_start
 from daymark.workplaces.models import Membership
 
 # One statement, so that a concurrent tap is in both `LastTap` and the shifts, or in neither.
@@ -45,7 +45,7 @@ UNRESOLVED_CONFLICTS_QUERY = MEMBER_CONFLICTS_QUERY.where(IS_UNRESOLVED_CONFLICT
 async def get_status(context: Context, member: Membership) -> AttendanceStatusResponse:
     workplace, now = member.workplace, context.now
     today = workplace.get_local_date(now)
-    week_start = today - timedelta(days=(today.weekday() - workplace.week_start_day) % 7)
+    week_start = get_week_start(today, workplace.week_start_day)
     result = await context.session.execute(
         STATUS_QUERY,
         {"membership_id": member.id, "week_starts_at": get_day_start(week_start, workplace.zone)},

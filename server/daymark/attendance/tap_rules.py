@@ -1,13 +1,15 @@
 """The rules that decide a tap's outcome. docs/time-and-pay.md gives the reasons."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 from daymark.attendance.models import ConflictReason, EventType, Shift
 from daymark.attendance.schemas import TapRequest
 
 DOUBLE_TAP_WINDOW = timedelta(seconds=60)
 MAX_SYNC_DELAY = timedelta(days=7)
+# An earlier tap time comes from a clock that was reset, and no month of records could show it.
+MIN_EFFECTIVE_TIME = datetime(2000, 1, 2, tzinfo=UTC)
 
 
 @dataclass(frozen=True)
@@ -22,7 +24,8 @@ class Tap:
 
     @property
     def effective_time(self) -> datetime:
-        return self.server_time - self.delay
+        tap_time = self.server_time - self.delay
+        return tap_time if tap_time >= MIN_EFFECTIVE_TIME else self.server_time
 
 
 @dataclass(frozen=True)

@@ -10,6 +10,7 @@ from daymark.contracts.models import Contract, ContractStatus
 from daymark.contracts.schemas import ContractSummaryResponse
 from daymark.core.context import Context
 from daymark.core.errors import CoreErrorCode, RuleViolationError
+from daymark.core.pagination import fetch_page
 from daymark.workplaces.models import Membership
 
 PAGE_SIZE = 50
@@ -49,10 +50,8 @@ async def list_contracts(
         query = query.where(Contract.status.in_(statuses))
     if cursor:
         query = query.where(tuple_(*sort_key) < decode_cursor(cursor))
-    query = query.order_by(*(column.desc() for column in sort_key)).limit(PAGE_SIZE + 1)
-    contracts = (await context.session.scalars(query)).all()
-    page = contracts[:PAGE_SIZE]
-    return page, encode_cursor(page[-1]) if len(contracts) > PAGE_SIZE else None
+    query = query.order_by(*(column.desc() for column in sort_key))
+    return await fetch_page(context, query, PAGE_SIZE, encode_cursor)
 
 
 async def list_sent_contracts(context: Context, membership_id: UUID) -> Sequence[Contract]:

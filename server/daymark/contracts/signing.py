@@ -1,6 +1,5 @@
 """Signing. The PDF is made without a lock; one transaction then stores all of it or nothing."""
 
-import asyncio
 import hashlib
 from collections.abc import Awaitable, Callable
 
@@ -16,6 +15,7 @@ from daymark.contracts.signature_image import extract_signature
 from daymark.core.context import Context
 from daymark.core.errors import ConflictError, NotFoundError, RuleViolationError
 from daymark.media.deletion import delete_files
+from daymark.media.images import run_image_task
 from daymark.media.scopes import AccessScope
 from daymark.media.service import attach_upload, get_readable_file, read_file, store_file
 from daymark.notifications.contents import ContractSigned
@@ -69,7 +69,7 @@ async def load_signature(context: Context, signer: User, signing: ContractSignin
     if upload.uploader_id != signer.id:
         raise NotFoundError("upload", upload.key)
     await context.commit()
-    return await asyncio.to_thread(extract_signature, await read_file(context, upload))
+    return await run_image_task(extract_signature, await read_file(context, upload))
 
 
 async def sign_contract(

@@ -15,6 +15,11 @@ def get_next_month_start(day: date) -> date:
     return (day.replace(day=1) + timedelta(days=31)).replace(day=1)
 
 
+def get_week_start(day: date, week_start_day: int) -> date:
+    """`week_start_day` is 0 for Monday and 6 for Sunday."""
+    return day - timedelta(days=(day.weekday() - week_start_day) % 7)
+
+
 def get_day_start(day: date, zone: ZoneInfo) -> datetime:
     """Return the UTC instant at which `day` starts in `zone`."""
     return datetime.combine(day, time.min, zone).astimezone(UTC)

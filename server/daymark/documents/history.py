@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Select, select
 
 from daymark.core.context import Context
+from daymark.core.pagination import fetch_page
 from daymark.core.schemas import Page
 from daymark.documents.models import SubmittedDocument
 from daymark.documents.schemas import DocumentResponse
@@ -41,14 +42,13 @@ async def get_history_page(
     context: Context, membership_id: UUID, type_id: UUID | None, cursor: int | None
 ) -> Page[DocumentResponse]:
     """`cursor` is the sequence number of the last document of the previous page."""
-    query = build_history_query(membership_id).limit(PAGE_SIZE + 1)
+    query = build_history_query(membership_id)
     if type_id is not None:
         query = query.filter_by(type_id=type_id)
     if cursor is not None:
         query = query.where(SubmittedDocument.sequence_number < cursor)
-    documents = (await context.session.scalars(query)).unique().all()
-    page = documents[:PAGE_SIZE]
+    page, next_cursor = await fetch_page(context, query, PAGE_SIZE, lambda row: row.sequence_number)
     return Page(
         items=[build_document_response(context, document) for document in page],
-        next_cursor=str(page[-1].sequence_number) if len(documents) > PAGE_SIZE else None,
+        next_cursor=next_cursor,
     )

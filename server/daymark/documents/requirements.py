@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from daymark.core.context import Context
 from daymark.documents.document_types import list_types
@@ -20,6 +20,7 @@ from daymark.documents.schemas import (
     RequirementSummary,
 )
 from daymark.documents.status import RequirementStatus, get_requirement_status
+from daymark.workplaces.memberships import list_members
 from daymark.workplaces.models import Membership, Workplace
 
 URGENCY_RANK_BY_STATUS = {status: rank for rank, status in enumerate(RequirementStatus)}
@@ -99,13 +100,7 @@ async def get_member_requirements(
 async def get_overview(context: Context, workplace: Workplace) -> DocumentOverviewResponse:
     today = workplace.get_local_date(context.now)
     types = [row for row in await list_types(context, workplace.id) if not row.is_archived]
-    members = list(
-        await context.session.scalars(
-            select(Membership)
-            .where(Membership.workplace_id == workplace.id, Membership.deactivated_at.is_(None))
-            .order_by(func.lower(Membership.display_name), Membership.id)
-        )
-    )
+    members = await list_members(context, workplace.id)
     requirements_by_member_id = await load_requirements(context, members, types, today)
     return DocumentOverviewResponse(
         today=today,

@@ -7,6 +7,7 @@ from functools import lru_cache
 from typing import Self
 from zoneinfo import ZoneInfo
 
+from daymark.core.dates import get_week_start
 from daymark.workplaces.models import ClosedMonth, Workplace
 
 ONE_DAY = timedelta(days=1)
@@ -30,7 +31,7 @@ class PayrollSettings:
         )
 
     def get_week_start(self, day: date) -> date:
-        return day - timedelta(days=(day.weekday() - self.week_start_day) % 7)
+        return get_week_start(day, self.week_start_day)
 
 
 @lru_cache(maxsize=1024)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from daymark.core.schemas import Month, Schema
+from daymark.core.schemas import ClockTime, Month, Schema
 
 
 class ExportFormat(StrEnum):
@@ -34,8 +34,8 @@ class UnsettledItemResponse(Schema):
 
 
 class PayrollSettingsResponse(Schema):
-    night_start: dt.time
-    night_end: dt.time
+    night_start: ClockTime
+    night_end: ClockTime
     overtime_threshold_minutes: int
     week_start_day: int = Field(description="Monday is 0 and Sunday is 6.")
 

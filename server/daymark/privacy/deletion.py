@@ -16,8 +16,8 @@ from daymark.core.i18n import translate
 from daymark.core.realtime import get_user_room
 from daymark.privacy.errors import PrivacyErrorCode
 from daymark.privacy.schemas import DeletionResponse, DeletionWorkplace
+from daymark.workplaces.access import has_other_admin
 from daymark.workplaces.locks import lock_membership, lock_workplace
-from daymark.workplaces.member_changes import has_other_admin
 from daymark.workplaces.memberships import list_user_memberships
 from daymark.workplaces.models import Membership, Workplace
 

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, exists, select
 
 from daymark.accounts.models import User
 from daymark.core.context import Context
@@ -74,12 +74,23 @@ async def list_active_admins(context: Context, workplace_id: UUID) -> list[Membe
     return list(admins)
 
 
+async def has_other_admin(context: Context, membership: Membership) -> bool:
+    """An admin who requested the deletion of their account does not count."""
+    other_admin_exists = exists().where(
+        Membership.workplace_id == membership.workplace_id,
+        Membership.id != membership.id,
+        Membership.role == Role.ADMIN,
+        Membership.deactivated_at.is_(None),
+        Membership.user_id == User.id,
+        User.deletion_requested_at.is_(None),
+    )
+    return bool(await context.session.scalar(select(other_admin_exists)))
+
+
 async def require_deciding_admin(context: Context, access: MemberAccess) -> None:
     """An admin decides their own corrections, rate and contract only as the sole admin."""
     require_admin(access.caller)
-    if access.caller.id != access.subject.id:
-        return
-    if len(await list_active_admins(context, access.caller.workplace_id)) > 1:
+    if access.caller.id == access.subject.id and await has_other_admin(context, access.caller):
         raise ForbiddenError(
             WorkplaceErrorCode.OTHER_ADMIN_REQUIRED,
             f"a decision about membership {access.subject.id} must be made by another admin",

@@ -1,30 +1,14 @@
 """Changing a member's role or status, under the workplace's lock so that an admin remains."""
 
-from sqlalchemy import exists, select
-
-from daymark.accounts.models import User
 from daymark.core.context import Context
 from daymark.core.errors import ConflictError, ForbiddenError
-from daymark.workplaces.access import MemberAccess, require_admin
+from daymark.workplaces.access import MemberAccess, has_other_admin, require_admin
 from daymark.workplaces.audit import record_audit_entry
 from daymark.workplaces.errors import WorkplaceErrorCode
 from daymark.workplaces.locks import lock_membership, lock_workplace
 from daymark.workplaces.models import AuditAction, Membership, Role
 from daymark.workplaces.rooms import publish_membership_change
 from daymark.workplaces.schemas import MemberUpdate
-
-
-async def has_other_admin(context: Context, membership: Membership) -> bool:
-    """An admin who requested the deletion of their account does not count."""
-    other_admin_exists = exists().where(
-        Membership.workplace_id == membership.workplace_id,
-        Membership.id != membership.id,
-        Membership.role == Role.ADMIN,
-        Membership.deactivated_at.is_(None),
-        Membership.user_id == User.id,
-        User.deletion_requested_at.is_(None),
-    )
-    return bool(await context.session.scalar(select(other_admin_exists)))
 
 
 async def require_revocable(context: Context, actor: Membership, subject: Membership) -> None:

@@ -1,26 +1,17 @@
-from datetime import date, datetime, time
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
 from daymark.accounts.schemas import UserResponse
-from daymark.core.schemas import CalendarDate, Money, Schema, Text, TypedCode
+from daymark.core.schemas import CalendarDate, ClockTime, Money, Schema, Text, TypedCode
 from daymark.workplaces.models import AuditAction, RateSource, Role
 from daymark.workplaces.regions import validate_currency, validate_time_zone
 
 WorkplaceName = Annotated[Text, Field(min_length=1, max_length=60)]
 TimeZoneName = Annotated[str, Field(max_length=64), AfterValidator(validate_time_zone)]
 CurrencyCode = Annotated[str, Field(max_length=3), AfterValidator(validate_currency)]
-
-
-def validate_clock_time(value: time) -> time:
-    if value.tzinfo or value.second or value.microsecond:
-        raise ValueError("must be HH:MM, without seconds or an offset")
-    return value
-
-
-ClockTime = Annotated[time, AfterValidator(validate_clock_time)]
 
 
 class WorkplaceCreation(Schema):
@@ -67,8 +58,8 @@ class WorkplaceResponse(Schema):
     currency: str
     currency_digits: int = Field(description="Decimal digits of the currency's minor unit.")
     retention_days: int
-    night_start: time
-    night_end: time
+    night_start: ClockTime
+    night_end: ClockTime
     overtime_threshold_minutes: int
     week_start_day: int = Field(description="Monday is 0 and Sunday is 6.")
     invite_code: str | None
@@ -132,8 +123,8 @@ class AuditValues(Schema):
     time_zone: str | None = None
     currency: str | None = None
     retention_days: int | None = None
-    night_start: time | None = None
-    night_end: time | None = None
+    night_start: ClockTime | None = None
+    night_end: ClockTime | None = None
     overtime_threshold_minutes: int | None = None
     week_start_day: int | None = None
 

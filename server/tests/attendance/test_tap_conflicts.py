@@ -1,7 +1,5 @@
 import pytest
-from sqlalchemy import update
 
-from daymark.accounts.models import User
 from tests.helpers.attendance import (
     build_tap,
     create_conflict,
@@ -12,19 +10,13 @@ from tests.helpers.attendance import (
     send_tap,
 )
 from tests.helpers.clients import get_body, get_error
-from tests.helpers.database import execute_statement
 from tests.helpers.notifications import list_notification_types
+from tests.helpers.privacy import request_deletion
 from tests.helpers.workplaces import deactivate_member, insert_closed_month
 
 
 def get_outcome(result):
     return result["outcome"], result["conflictReason"]
-
-
-async def lock_account(runtime, client):
-    now = runtime.adapters.clock.now()
-    statement = update(User).where(User.id == client.user["id"]).values(deletion_requested_at=now)
-    await execute_statement(runtime, statement)
 
 
 async def dismiss_conflict(client, conflict):
@@ -62,6 +54,14 @@ async def test_tap_from_reset_phone_clock_is_stored_as_conflict(worker_client):
 
     [conflict] = (await get_status(worker_client))["conflicts"]
     assert conflict["reason"] == "delay_exceeded"
+
+
+async def test_conflict_from_reset_phone_clock_is_in_a_month_that_can_be_opened(worker_client):
+    await post_tap(worker_client, build_tap("in") | {"deviceTime": "1970-01-01T00:00:00Z"})
+
+    [conflict] = (await get_status(worker_client))["conflicts"]
+    records = await get_month_records(worker_client, conflict["date"][:7])
+    assert records["conflicts"] == [conflict]
 
 
 @pytest.mark.parametrize(
@@ -117,16 +117,16 @@ async def test_retry_after_deactivation_returns_first_result(admin_client, worke
     assert get_body(await post_tap(worker_client, tap))["outcome"] == "recorded"
 
 
-async def test_tap_that_predates_deletion_lock_is_conflict(runtime, worker_client):
-    await lock_account(runtime, worker_client)
+async def test_tap_that_predates_deletion_lock_is_conflict(worker_client):
+    await request_deletion(worker_client)
 
     result = await send_tap(worker_client, "in", hours=1)
 
     assert get_outcome(result) == ("conflict", "account_locked")
 
 
-async def test_tap_after_deletion_lock_is_refused(runtime, worker_client):
-    await lock_account(runtime, worker_client)
+async def test_tap_after_deletion_lock_is_refused(worker_client):
+    await request_deletion(worker_client)
 
     assert get_error(await post_tap(worker_client, build_tap("in"))) == (403, "account_locked")
 

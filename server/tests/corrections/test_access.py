@@ -14,6 +14,8 @@ from tests.helpers.corrections import (
     post_withdrawal,
 )
 from tests.helpers.database import execute_statement
+from tests.helpers.privacy import request_deletion
+from tests.helpers.workplaces import promote_member
 
 TIMES = ("2027-03-08T09:00", "2027-03-08T13:00")
 
@@ -102,3 +104,12 @@ async def test_locked_account_cannot_file(runtime, fake_clock, worker_client):
     await execute_statement(runtime, update(User).values(deletion_requested_at=fake_clock.now()))
 
     assert get_error(await post_missed_shift(worker_client, *TIMES)) == (403, "account_locked")
+
+
+async def test_admin_decides_their_own_while_the_other_admin_is_locked(admin_client, worker_client):
+    await promote_member(admin_client, worker_client)
+    await request_deletion(worker_client)
+    correction = await file_missed_shift(admin_client)
+
+    assert correction["canDecide"]
+    assert (await approve_correction(admin_client, correction))["isSelfDecided"]

@@ -10,6 +10,7 @@ from daymark.attendance.models import Shift
 from daymark.attendance.queries import build_month_filter
 from daymark.core.context import Context
 from daymark.core.errors import NotFoundError
+from daymark.core.pagination import fetch_page
 from daymark.workplaces.access import MemberAccess, find_member_access
 from daymark.workplaces.models import Membership, Workplace
 
@@ -97,7 +98,6 @@ async def list_correction_page(
         select(CorrectionRequest)
         .where(is_visible, IS_PENDING if is_pending else CorrectionRequest.decided_at.is_not(None))
         .order_by(*(column if is_pending else column.desc() for column in sort_key))
-        .limit(PAGE_SIZE + 1)
     )
     if last_correction_id:
         last_key = (
@@ -108,9 +108,7 @@ async def list_correction_page(
         )
         row_key = tuple_(*sort_key)
         query = query.where(row_key > last_key if is_pending else row_key < last_key)
-    corrections = (await context.session.scalars(query)).all()
-    page = corrections[:PAGE_SIZE]
-    return page, str(page[-1].id) if len(corrections) > PAGE_SIZE else None
+    return await fetch_page(context, query, PAGE_SIZE, lambda correction: correction.id)
 
 
 async def count_pending_corrections(context: Context, caller: Membership) -> dict[UUID, int]:

@@ -11,7 +11,7 @@ from daymark.attendance.models import count_minutes
 from daymark.attendance.responses import localize_optional
 from daymark.core.context import Context
 from daymark.core.dates import format_month
-from daymark.workplaces.access import list_active_admins
+from daymark.workplaces.access import has_other_admin
 from daymark.workplaces.models import Membership, Workplace
 
 
@@ -28,7 +28,7 @@ class Viewer:
 async def load_viewer(context: Context, member: Membership) -> Viewer:
     if not member.is_active_admin:
         return Viewer(member, is_sole_admin=False)
-    return Viewer(member, len(await list_active_admins(context, member.workplace_id)) == 1)
+    return Viewer(member, is_sole_admin=not await has_other_admin(context, member))
 
 
 def count_optional_minutes(start: datetime | None, end: datetime | None) -> int:
