@@ -14,7 +14,9 @@ def openapi_document(app):
 
 @pytest.fixture(scope="session")
 def api_schema(openapi_document):
-    return schemathesis.openapi.from_dict(openapi_document)
+    # Otherwise many invalid requests differ only in their token, and end in a 401.
+    config = schemathesis.Config.from_dict({"generation": {"with-security-parameters": False}})
+    return schemathesis.openapi.from_dict(openapi_document, config=config)
 
 
 @pytest.fixture(scope="module")
