@@ -34,11 +34,14 @@ def require_unused_name(name: str, other_types: list[DocumentType]) -> None:
         )
 
 
-def apply_input(context: Context, document_type: DocumentType, values: DocumentTypeInput) -> None:
+def apply_input(document_type: DocumentType, values: DocumentTypeInput) -> None:
     document_type.name = values.name
     document_type.icon = values.icon
     document_type.renewal_days = values.renewal_days
     document_type.reminder_lead_days = values.reminder_lead_days
+
+
+def publish_type_change(context: Context, document_type: DocumentType) -> None:
     context.publish_change([get_workplace_room(document_type.workplace_id)], "documents")
 
 
@@ -55,9 +58,10 @@ async def create_type(
             details={"limit": str(MAX_TYPE_COUNT)},
         )
     document_type = DocumentType(workplace_id=admin.workplace_id)
-    apply_input(context, document_type, values)
+    apply_input(document_type, values)
     context.session.add(document_type)
     await context.session.flush()
+    publish_type_change(context, document_type)
     return document_type
 
 
@@ -67,13 +71,14 @@ async def update_type(context: Context, access: TypeAccess, values: DocumentType
     await lock_workplace(context, access.caller.workplace)
     types = await list_types(context, access.caller.workplace_id)
     require_unused_name(values.name, [other for other in types if other is not access.type])
-    apply_input(context, access.type, values)
+    apply_input(access.type, values)
+    publish_type_change(context, access.type)
 
 
 def set_archived(context: Context, access: TypeAccess, *, is_archived: bool) -> None:
     require_admin(access.caller)
     access.type.is_archived = is_archived
-    context.publish_change([get_workplace_room(access.type.workplace_id)], "documents")
+    publish_type_change(context, access.type)
 
 
 async def set_exemption(
