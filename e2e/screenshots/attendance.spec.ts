@@ -1,5 +1,6 @@
 import { capture, expect, setOffline, test } from "../support";
 import { getClockButton, getDayCell, openRecordsTab, sendTap } from "../support/attendance";
+import { defineLoadStateTests, LONG_NAME } from "../support/states";
 
 const MAIN_SCREEN = { hasVariants: true, hasAxeScan: true };
 
@@ -112,28 +113,32 @@ test("a closed month", async ({ accounts, openApp }) => {
   await capture(page, "records/month-closed");
 });
 
-for (const { state, handleRoute, getIndicator } of [
-  {
-    state: "loading",
-    handleRoute: () => {},
-    getIndicator: (page) => page.getByRole("progressbar"),
-  },
-  {
-    state: "error",
-    handleRoute: (route) => route.abort(),
-    getIndicator: (page) => page.getByRole("button", { name: "Retry" }),
-  },
-]) {
-  test(state, async ({ accounts, openApp }) => {
-    const page = await openApp(await accounts.signInDemoUser("mina"), {
-      beforeLaunch: (newPage) => newPage.route(/\/(attendance\/status|shifts)\?/, handleRoute),
-    });
-    await expect(getIndicator(page).first()).toBeVisible();
-    await capture(page, `home/${state}`);
-
-    await openRecordsTab(page);
-    await expect(page.getByText("March 2027")).toBeVisible();
-    await expect(getIndicator(page).last()).toBeVisible();
-    await capture(page, `records/month-${state}`);
+test("long names and two workplaces", async ({ accounts, openApp }) => {
+  const cafeWorker = await accounts.createWorker(await accounts.createAdmin(), {
+    displayName: LONG_NAME,
   });
-}
+  await sendTap(cafeWorker, "in", 90);
+  const workplace = { name: "The Harbor Street Bookshop and Reading Room", currency: "KRW" };
+  const shopAdmin = await accounts.createAdmin({ workplace });
+  const worker = await accounts.createWorker(shopAdmin, { user: cafeWorker, hourlyRate: 125000 });
+  await sendTap(worker, "in", 36 * 60);
+  await sendTap(worker, "out", 21 * 60);
+  const page = await openApp(worker);
+  await expect(page.getByText("You’re still working at Juniper Café")).toBeVisible();
+  await capture(page, "home/long-text", MAIN_SCREEN);
+
+  await openRecordsTab(page);
+  await expect(page.getByText("Total time")).toBeVisible();
+  await capture(page, "records/month-long-text", MAIN_SCREEN);
+});
+
+defineLoadStateTests([
+  { name: "home/worker", userName: "mina", urlPattern: /\/attendance\/status\?/ },
+  { name: "records/month", userName: "mina", urlPattern: /\/shifts\?/, open: openRecordsTab },
+  {
+    name: "records/day",
+    userName: "mina",
+    urlPattern: /\/shifts\?/,
+    open: (page) => openRecordsTab(page).then(() => getDayCell(page, "March 17").click()),
+  },
+]);

@@ -9,13 +9,15 @@ import {
   postMessages,
   sendText,
 } from "../support/chat";
+import { getButton } from "../support/forms";
+import { defineLoadStateTests } from "../support/states";
 
 const WITH_VARIANTS = { hasVariants: true };
 const GRANTED = { notificationPermission: "granted" } as const;
 
 test("thread list, channel and sheets", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("mina"), GRANTED);
-  const getButton = (name: string | RegExp) => page.getByRole("button", { name }).last();
+  const getLastButton = (name: string) => page.getByRole("button", { name }).last();
   await openMessagesTab(page);
   await expect(getThreadRow(page, "Dana Ortiz")).toBeVisible();
   await capture(page, "chat/list", WITH_VARIANTS);
@@ -26,25 +28,25 @@ test("thread list, channel and sheets", async ({ accounts, openApp }) => {
 
   await getBubble(page, "Looks great.*").click();
   await capture(page, "chat/actions");
-  await getButton("See who has read it").click();
+  await getLastButton("See who has read it").click();
   await capture(page, "chat/readers");
-  await getButton("Close").click();
+  await getLastButton("Close").click();
 
   await getBubble(page, "Looks great.*").click();
-  await getButton("Delete for everyone").click();
+  await getLastButton("Delete for everyone").click();
   await capture(page, "chat/delete");
-  await getButton("Cancel").click();
+  await getLastButton("Cancel").click();
 
   await getBubble(page, "Can anyone cover.*").click();
-  await getButton("Report").click();
+  await getLastButton("Report").click();
   await capture(page, "chat/report");
-  await getButton("Close").click();
+  await getLastButton("Close").click();
 
-  await getButton("Photo from Dana Ortiz").click();
+  await getLastButton("Photo from Dana Ortiz").click();
   await capture(page, "chat/photo-viewer");
-  await getButton("Close").click();
+  await getLastButton("Close").click();
 
-  await getButton("2 comments").click();
+  await getLastButton("2 comments").click();
   await expect(getBubble(page, "Bottom shelf.*")).toBeVisible();
   await capture(page, "chat/comments", WITH_VARIANTS);
 });
@@ -54,6 +56,9 @@ test("direct thread, offline and with a draft", async ({ accounts, openApp }) =>
   await openThread(page, "Dana Ortiz");
   await expect(page.getByText(/· Read$/)).toBeVisible();
   await capture(page, "chat/direct");
+  await getButton(page, "Mute").click();
+  await expect(getButton(page, "Unmute")).toBeVisible();
+  await capture(page, "chat/muted");
 
   await setOffline(page, true);
   await sendText(page, "Thank you!");
@@ -67,7 +72,7 @@ test("direct thread, offline and with a draft", async ({ accounts, openApp }) =>
   await capture(page, "chat/offline-draft", WITH_VARIANTS);
 
   await page.getByRole("button", { name: "Back" }).click();
-  await capture(page, "chat/list-offline");
+  await capture(page, "chat/list-unsent");
 });
 
 test("new message", async ({ accounts, openApp }) => {
@@ -138,6 +143,16 @@ test("former member", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("leo"), {
     initialNotification: { type: "chat_message", threadId },
   });
-  await expect(page.getByText("Messages have ended")).toBeVisible();
+  await expect(page.getByText("Messages are for current members")).toBeVisible();
   await capture(page, "chat/former-member");
 });
+
+defineLoadStateTests([
+  { name: "chat/list", userName: "mina", urlPattern: /\/threads\?/, open: openMessagesTab },
+  {
+    name: "chat/new-message",
+    userName: "mina",
+    urlPattern: /\/memberships\?/,
+    open: (page) => openMessagesTab(page).then(() => getButton(page, "New message").click()),
+  },
+]);

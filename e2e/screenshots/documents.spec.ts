@@ -1,4 +1,4 @@
-import { capture, expect, setOffline, test } from "../support";
+import { capture, expect, test } from "../support";
 import {
   addDocumentType,
   addPages,
@@ -6,7 +6,8 @@ import {
   openDocumentOverview,
   openFilesTab,
 } from "../support/documents";
-import { getButton } from "../support/forms";
+import { getButton, getField } from "../support/forms";
+import { captureBusyState, defineLoadStateTests, LONG_NAME } from "../support/states";
 
 const FULL_CHECK = { hasVariants: true, hasAxeScan: true };
 
@@ -30,9 +31,6 @@ test("a worker's files", async ({ accounts, openApp }) => {
   await page.getByRole("tab", { name: /^Contracts/ }).click();
   await expect(getButton(page, /To sign/)).toBeVisible();
   await capture(page, "documents/files-contracts");
-  await page.getByRole("tab", { name: /^Documents/ }).click();
-  await setOffline(page, true);
-  await capture(page, "documents/files-offline");
 });
 
 test("an upload", async ({ accounts, openApp }) => {
@@ -112,23 +110,46 @@ test("a former member's files", async ({ accounts, openApp }) => {
   await capture(page, "documents/files-former", FULL_CHECK);
 });
 
-test("files that are loading, failed and empty", async ({ accounts, openApp }) => {
-  const requirementsUrl = "**/document-requirements?*";
-  const worker = await accounts.createWorker(await accounts.createAdmin());
-  const page = await openApp(worker, {
-    beforeLaunch: (newPage) => newPage.route(requirementsUrl, () => {}),
-  });
+test("files without rules", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.createWorker(await accounts.createAdmin()));
   await openFilesTab(page);
-  await capture(page, "documents/files-loading");
-
-  await page.route(requirementsUrl, (route) => route.abort());
-  await page.reload();
-  await openFilesTab(page);
-  await expect(getButton(page, "Retry")).toBeVisible();
-  await capture(page, "documents/files-error");
-
-  await page.unroute(requirementsUrl);
-  await getButton(page, "Retry").click();
   await expect(page.getByText("No documents needed")).toBeVisible();
   await capture(page, "documents/files-empty");
 });
+
+test("long text and a busy rule form", async ({ accounts, openApp }) => {
+  const admin = await accounts.createAdmin();
+  await accounts.createWorker(admin, { displayName: LONG_NAME });
+  await addDocumentType(admin, { name: "Certificate of food hygiene and allergen training" });
+  const page = await openApp(admin);
+  await openDocumentOverview(page);
+  await expect(getButton(page, /Maria.*Missing/)).toBeVisible();
+  await capture(page, "documents/overview-long-text", FULL_CHECK);
+
+  await getButton(page, "Document rules").click();
+  await getButton(page, /^Certificate/).click();
+  await getField(page, "Document name").fill("Hygiene certificate");
+  await captureBusyState(getButton(page, "Save"), "documents/rule-busy", /\/document-types\//);
+});
+
+defineLoadStateTests([
+  {
+    name: "documents/files",
+    userName: "mina",
+    urlPattern: /\/document-requirements\?/,
+    open: openFilesTab,
+  },
+  {
+    name: "documents/overview",
+    userName: "dana",
+    urlPattern: /\/document-overview\?/,
+    open: openDocumentOverview,
+  },
+  {
+    name: "documents/rules",
+    userName: "dana",
+    urlPattern: /\/document-types\?/,
+    open: (page) =>
+      openDocumentOverview(page).then(() => getButton(page, "Document rules").click()),
+  },
+]);

@@ -1,5 +1,6 @@
 import { capture, expect, test } from "../support";
 import { getButton, openSettingsRow } from "../support/forms";
+import { captureBusyState, defineLoadStateTests } from "../support/states";
 
 test("support", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("mina"));
@@ -12,7 +13,7 @@ test("support", async ({ accounts, openApp }) => {
   await page.getByLabel("Your message").fill("The camera stays black when I add a document page.");
   await capture(page, "support/form");
 
-  await getButton(page, "Send").click();
+  await captureBusyState(getButton(page, "Send"), "support/form-busy", /\/inquiries$/);
   await expect(page.getByText("Waiting", { exact: true })).toBeVisible();
   await capture(page, "support/list");
 });
@@ -23,3 +24,12 @@ test("support without inquiries", async ({ accounts, openApp }) => {
   await expect(page.getByText("How can we help?")).toBeVisible();
   await capture(page, "support/empty");
 });
+
+defineLoadStateTests([
+  {
+    name: "support/list",
+    userName: "mina",
+    urlPattern: /\/inquiries$/,
+    open: (page) => openSettingsRow(page, /^Contact support/),
+  },
+]);

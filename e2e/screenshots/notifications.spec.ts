@@ -1,10 +1,8 @@
-import { capture, setOffline, test } from "../support";
+import { capture, test } from "../support";
 import { createSentContract } from "../support/contracts";
 import { getButton, openSettingsRow } from "../support/forms";
 import { openAppConnected } from "../support/notifications";
-
-const INBOX_URL = "**/notifications";
-const PREFERENCES_URL = "**/notifications/preferences";
+import { defineLoadStateTests } from "../support/states";
 
 for (const name of ["mina", "dana"]) {
   test(`inbox of ${name}`, async ({ accounts, openApp }) => {
@@ -16,7 +14,7 @@ for (const name of ["mina", "dana"]) {
   });
 }
 
-test("inbox across workplaces, offline", async ({ accounts, openApp }) => {
+test("inbox across workplaces", async ({ accounts, openApp }) => {
   const cafeAdmin = await accounts.createAdmin();
   const shopAdmin = await accounts.createAdmin({ workplace: { name: "Harbor Bikes" } });
   const worker = await accounts.createWorker(cafeAdmin);
@@ -26,29 +24,11 @@ test("inbox across workplaces, offline", async ({ accounts, openApp }) => {
   await getButton(page, "Notifications, 2 new").click();
   await getButton(page, "Not now").waitFor();
   await capture(page, "notifications/inbox-permission", { hasVariants: true, hasAxeScan: true });
-
-  await getButton(page, "Not now").click();
-  await setOffline(page, true);
-  await page.getByText("You’re offline").last().waitFor();
-  await capture(page, "notifications/inbox-offline");
 });
 
 test("inbox without entries", async ({ accounts, openApp }) => {
-  const page = await openApp(await accounts.createAdmin(), {
-    notificationPermission: "granted",
-    beforeLaunch: (newPage) => newPage.route(INBOX_URL, () => {}),
-  });
+  const page = await openApp(await accounts.createAdmin(), { notificationPermission: "granted" });
   await getButton(page, "Notifications").click();
-  await capture(page, "notifications/inbox-loading");
-
-  await page.route(INBOX_URL, (route) => route.fulfill({ status: 500 }));
-  await page.reload();
-  await getButton(page, "Notifications").click();
-  await getButton(page, "Retry").waitFor();
-  await capture(page, "notifications/inbox-error");
-
-  await page.unroute(INBOX_URL);
-  await getButton(page, "Retry").click();
   await page.getByText("Nothing here yet").waitFor();
   await capture(page, "notifications/inbox-empty");
 });
@@ -76,13 +56,17 @@ for (const permission of ["granted", "undetermined", "denied"] as const) {
   });
 }
 
-test("settings that fail to load", async ({ accounts, openApp }) => {
-  const page = await openApp(await accounts.createAdmin(), {
-    notificationPermission: "granted",
-    beforeLaunch: (newPage) =>
-      newPage.route(PREFERENCES_URL, (route) => route.fulfill({ status: 500 })),
-  });
-  await openSettingsRow(page, /^Notifications/);
-  await getButton(page, "Retry").waitFor();
-  await capture(page, "notifications/settings-error");
-});
+defineLoadStateTests([
+  {
+    name: "notifications/inbox",
+    userName: "mina",
+    urlPattern: /\/notifications$/,
+    open: (page) => getButton(page, /^Notifications/).click(),
+  },
+  {
+    name: "notifications/settings",
+    userName: "mina",
+    urlPattern: /\/notifications\/preferences$/,
+    open: (page) => openSettingsRow(page, /^Notifications/),
+  },
+]);

@@ -1,5 +1,6 @@
 import { capture, expect, test } from "../support";
 import { getButton } from "../support/forms";
+import { captureBusyState, defineLoadStateTests } from "../support/states";
 
 test("picker", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("mina"));
@@ -23,3 +24,21 @@ test("picker without options", async ({ accounts, openApp }) => {
   await expect(page.getByText("No options yet")).toBeVisible();
   await capture(page, "picker/empty");
 });
+
+test("picker with long text", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.createAdmin());
+  await getButton(page, "What to eat").click();
+  await page.getByLabel("Add an option").fill("Grandmother’s Käsespätzle bowl");
+  await captureBusyState(getButton(page, "Add"), "picker/busy", /\/food-options$/);
+  await getButton(page, "Pick").click();
+  await capture(page, "picker/long-text", { hasVariants: true, hasAxeScan: true });
+});
+
+defineLoadStateTests([
+  {
+    name: "picker/options",
+    userName: "mina",
+    urlPattern: /\/food-options$/,
+    open: (page) => getButton(page, "What to eat").click(),
+  },
+]);
