@@ -29,7 +29,7 @@ export const chat = {
     emptyMessage: "People appear here once they join with the invite code.",
   },
   former: {
-    title: "Messages have ended",
+    title: "Messages are for current members",
     message: "You’re no longer a member of {{name}}. Your records and contracts are still here.",
   },
   unavailable: {

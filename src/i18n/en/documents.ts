@@ -20,6 +20,7 @@ export const documents = {
     resubmission_requested: "{{count}} to resubmit",
     expiring: "{{count}} expiring",
     missing: "{{count}} missing",
+    mixed: "{{count}} to upload",
     renewals: "{{count}} to renew",
     complete: "All on file",
     none: "None needed",
@@ -42,7 +43,7 @@ export const documents = {
   progress: "{{onFileCount}} of {{requiredCount}} on file",
   list: {
     privacyOwn: "Only you and your managers see these",
-    privacyMember: "Only they and administrators see these",
+    privacyMember: "Only they and managers see these",
     needsYou: "Needs you",
     needsAttention: "Needs attention",
     onFile: "On file",
@@ -168,7 +169,7 @@ export const documents = {
     reminder_zero: "Reminder on the expiry day",
     reminder_one: "Reminder {{count}} day before",
     reminder_other: "Reminder {{count}} days before",
-    checklist: { title: "Set document rules", description: "Choose what your team must submit" },
+    checklist: { title: "Set document rules", description: "Choose what your team must submit." },
   },
   ruleForm: {
     newTitle: "New rule",

@@ -66,10 +66,11 @@ export const home = {
   dismiss: "Dismiss",
   flaggedShift: {
     openTitle: "Did you forget to end work?",
-    openMessage: "Your shift of {{date}} has been open for over 16 hours.",
+    openMessage: "Your shift on {{date}} has been open for over 16 hours.",
     endedTitle: "A shift needs correction",
     endedMessage: "Your shift on {{date}} was recorded as {{duration}}.",
   },
+  otherWorkplace: { title: "You’re still working at {{workplace}}", action: "Switch" },
   review: "Review",
   estimate: {
     title: "{{value}} so far",

@@ -13,7 +13,9 @@ export const records = {
   rateNotSetHint: "A manager sets it",
   monthClosed: "{{month}} is closed. Its totals are final unless a manager reopens it.",
   includesFlagged: "These totals include a shift that needs correction.",
+  excludesPendingTaps: "Taps that are waiting to sync aren’t counted yet.",
   formerMember: {
+    action: "Go to another workplace",
     own: "You no longer work at {{workplace}}. You can still read your records.",
     other: "{{name}} no longer works here. Their records stay in past totals.",
   },

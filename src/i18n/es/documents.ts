@@ -18,6 +18,7 @@ export const documents = {
     resubmission_requested: "{{count}} por reenviar",
     expiring: "{{count}} por vencer",
     missing: "{{count}} sin entregar",
+    mixed: "{{count}} por subir",
     renewals: "{{count}} por renovar",
     complete: "Todo al día",
     none: "Ninguno",

@@ -67,6 +67,7 @@ export const home = {
     endedTitle: "Un turno necesita corrección",
     endedMessage: "Tu turno del {{date}} se registró con {{duration}}.",
   },
+  otherWorkplace: { title: "Sigues trabajando en {{workplace}}", action: "Cambiar" },
   review: "Revisar",
   estimate: {
     title: "{{value}} hasta hoy",

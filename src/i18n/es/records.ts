@@ -14,7 +14,9 @@ export const records = {
   monthClosed:
     "El mes de {{month}} está cerrado. Sus totales son definitivos, salvo que un administrador lo reabra.",
   includesFlagged: "Estos totales incluyen un turno que necesita corrección.",
+  excludesPendingTaps: "Aún no se cuentan las marcaciones pendientes de sincronizar.",
   formerMember: {
+    action: "Ir a otro lugar de trabajo",
     own: "Ya no trabajas en {{workplace}}. Aún puedes ver tus registros.",
     other: "{{name}} ya no trabaja aquí. Sus registros siguen en los totales anteriores.",
   },

@@ -17,6 +17,7 @@ export const documents = {
     resubmission_requested: "재제출 {{count}}건",
     expiring: "만료 임박 {{count}}건",
     missing: "미제출 {{count}}건",
+    mixed: "제출 필요 {{count}}건",
     renewals: "갱신 {{count}}건",
     complete: "모두 제출",
     none: "필요 없음",

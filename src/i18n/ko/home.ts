@@ -55,6 +55,7 @@ export const home = {
     endedTitle: "정정이 필요한 근무가 있어요",
     endedMessage: "{{date}} 근무가 {{duration}}으로 기록됐어요.",
   },
+  otherWorkplace: { title: "{{workplace}}에서 아직 근무 중이에요", action: "전환" },
   review: "확인하기",
   estimate: {
     title: "지금까지 {{value}}",

@@ -12,7 +12,9 @@ export const records = {
   monthClosed:
     "{{month}} 급여가 마감됐어요. 관리자가 마감을 해제하지 않는 한 합계는 바뀌지 않아요.",
   includesFlagged: "정정이 필요한 근무가 합계에 포함돼 있어요.",
+  excludesPendingTaps: "동기화 대기 중인 출퇴근은 아직 합계에 포함되지 않았어요.",
   formerMember: {
+    action: "다른 근무지로 이동",
     own: "더 이상 {{workplace}}에서 근무하지 않아요. 내 기록은 계속 볼 수 있어요.",
     other: "{{name}}님은 퇴사했어요. 기록은 지난 합계에 남아 있어요.",
   },

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { VolumeHigh, VolumeSlash } from "iconsax-react-nativejs";
+import { Notification } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,6 +8,7 @@ import { updateThreadMutation } from "../../api/generated/@tanstack/react-query.
 import type { ThreadResponse } from "../../api/generated/types.gen";
 import { IconButton, showToast } from "../../components";
 import { cacheThread } from "../../services/chat/threadListCache";
+import { MutedIcon } from "./MutedIcon";
 
 export function MuteButton({ thread }: { thread: ThreadResponse }): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export function MuteButton({ thread }: { thread: ThreadResponse }): ReactNode {
 
   return (
     <IconButton
-      icon={thread.isMuted ? VolumeSlash : VolumeHigh}
+      icon={thread.isMuted ? MutedIcon : Notification}
       label={t(thread.isMuted ? "chat.thread.unmute" : "chat.thread.mute")}
       color={thread.isMuted ? "accent" : undefined}
       busy={isPending}

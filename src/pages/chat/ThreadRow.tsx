@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { Shop, VolumeSlash } from "iconsax-react-nativejs";
+import { Shop } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -13,6 +13,7 @@ import { useMembership } from "../../services/session/AccountProvider";
 import { type Tone, useCompactLayout, useTheme } from "../../theme";
 import { countDaysBetween, formatDate, formatTime, getToday } from "../../utils";
 import { describeMessage, getSenderName } from "./messageText";
+import { MutedIcon } from "./MutedIcon";
 
 const AVATAR_SIZE = 46;
 const DAYS_PER_WEEK = 7;
@@ -84,7 +85,7 @@ export function ThreadRow({ thread, draft }: { thread: ThreadResponse; draft?: D
             >
               {title}
             </Text>
-            {isMuted && <VolumeSlash size={15} color={colors.textSecondary} />}
+            {isMuted && <MutedIcon size={15} color={colors.textSecondary} />}
           </Row>
           <Text variant="caption" color={isUnread ? "accent" : "secondary"} tabular>
             {time}

@@ -235,12 +235,12 @@ it("says so when the thread is not one of the user's", async () => {
   expect(await screen.findByText("Not available")).toBeOnTheScreen();
 });
 
-it("tells a former member that messages have ended", async () => {
+it("tells a former member that they cannot read messages", async () => {
   const me = createMe({ memberships: [createMembership({ active: false })] });
 
   await renderScreen(<ThreadScreen route={{ params: { threadId: THREAD_ID } }} />, { me });
 
-  expect(screen.getByText("Messages have ended")).toBeOnTheScreen();
+  expect(screen.getByText("Messages are for current members")).toBeOnTheScreen();
 });
 
 it("sends a comment on a message that is older than the loaded history", async () => {

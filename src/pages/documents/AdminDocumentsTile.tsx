@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { Tile } from "../../components";
 import { useOverviewQuery } from "./queries";
-import { countWithStatus, describeCounts } from "./status";
+import { countWithStatus, summarizeCounts } from "./status";
 
 /** The badge counts the workplace's expired and expiring documents. */
 export function AdminDocumentsTile(): ReactNode {
@@ -19,7 +19,7 @@ export function AdminDocumentsTile(): ReactNode {
     if (!data) return t("documents.count.unknown");
     if (data.types.length === 0) return t("documents.count.noRules");
     if (renewalCount > 0) return t("documents.count.renewals", { count: renewalCount });
-    return describeCounts(requirements, 1);
+    return summarizeCounts(requirements);
   }
 
   return (

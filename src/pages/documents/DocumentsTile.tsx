@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Tile } from "../../components";
 import { useMembership } from "../../services/session/AccountProvider";
 import { useRequirementsQuery } from "./queries";
-import { describeCounts, needsAction } from "./status";
+import { needsAction, summarizeCounts } from "./status";
 
 /** A worker's shortcut to their documents, with the renewal badge. */
 export function DocumentsTile(): ReactNode {
@@ -18,7 +18,7 @@ export function DocumentsTile(): ReactNode {
       icon={Personalcard}
       tone="warning"
       title={t("documents.title")}
-      status={data ? describeCounts(data.items, 1) : t("documents.count.unknown")}
+      status={data ? summarizeCounts(data.items) : t("documents.count.unknown")}
       badgeCount={data?.items.filter(needsAction).length}
       onPress={() =>
         navigation.navigate("Tabs", { screen: "Files", params: { section: "documents" } })

@@ -51,14 +51,24 @@ export function getProgress(items: HasStatus[]): { onFileCount: number; required
   };
 }
 
-/** "1 expired · 2 missing", with at most `maxPartCount` parts, or "All on file". */
-export function describeCounts(items: HasStatus[], maxPartCount = Infinity): string {
-  const parts = ACTION_STATUSES.flatMap((status) => {
+function listCounts(items: HasStatus[]): string[] {
+  return ACTION_STATUSES.flatMap((status) => {
     const count = countWithStatus(items, status);
     return count > 0 ? [i18n.t(`documents.count.${status}`, { count })] : [];
   });
-  if (parts.length > 0) return parts.slice(0, maxPartCount).join(" · ");
+}
+
+/** "1 expired · 2 missing", or "All on file". */
+export function describeCounts(items: HasStatus[]): string {
+  const counts = listCounts(items);
+  if (counts.length > 0) return counts.join(" · ");
   return i18n.t(`documents.count.${getProgress(items).requiredCount > 0 ? "complete" : "none"}`);
+}
+
+/** For a tile or a pill: "2 missing", or "3 to upload" when the statuses differ. */
+export function summarizeCounts(items: HasStatus[]): string {
+  if (listCounts(items).length <= 1) return describeCounts(items);
+  return i18n.t("documents.count.mixed", { count: items.filter(needsAction).length });
 }
 
 /** The line under a row's title, such as "Expires in 14 days". */

@@ -85,9 +85,17 @@ describe("FilesScreen", () => {
 });
 
 describe("DocumentsTile", () => {
-  it("names the most urgent status", async () => {
+  it("names a single status", async () => {
+    mockRequirements(REQUIREMENTS.slice(0, 1));
+
     await renderScreen(<DocumentsTile />);
 
     expect(await screen.findByRole("button", { name: /1 expired/ })).toBeOnTheScreen();
+  });
+
+  it("sums different statuses, as its badge does", async () => {
+    await renderScreen(<DocumentsTile />);
+
+    expect(await screen.findByRole("button", { name: /3 to upload/ })).toBeOnTheScreen();
   });
 });

@@ -8,6 +8,7 @@ import { ContractList } from "../contracts/ContractList";
 import { useUnsignedContractCount } from "../contracts/useUnsignedContractCount";
 import { DocumentList } from "../documents/DocumentList";
 import { useDocumentActionCount } from "../documents/useDocumentActionCount";
+import { useWorkplaceStatus } from "../workplaces/useWorkplaceStatus";
 
 type Section = "documents" | "contracts";
 
@@ -19,13 +20,16 @@ export function FilesScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, active, workplace } = useMembership();
+  const addWorkplaceName = useWorkplaceStatus();
   const documentCount = useDocumentActionCount();
   const contractCount = useUnsignedContractCount();
 
   function getStatus(): string {
     if (!active || documentCount === undefined) return workplace.name;
     const count = documentCount + contractCount;
-    return count > 0 ? t("files.status.action", { count }) : t("files.status.none");
+    return addWorkplaceName(
+      count > 0 ? t("files.status.action", { count }) : t("files.status.none"),
+    );
   }
 
   const header = (

@@ -166,7 +166,7 @@ describe("offline", () => {
     expect(requests).toEqual([]);
   });
 
-  it("sends another workplace's queued tap without showing it", async () => {
+  it("sends another workplace's queued tap without flipping the button", async () => {
     const requests = mockUnansweredTaps();
     const workplace = createWorkplace({ id: "workplace-2" });
     const memberships = [createMembership({ id: "membership-2", workplace }), createMembership()];
@@ -182,6 +182,17 @@ describe("offline", () => {
 });
 
 describe("notices", () => {
+  it("name a shift that is open at another workplace", async () => {
+    mockUnansweredTaps();
+    const workplace = createWorkplace({ id: "workplace-2" });
+    const memberships = [createMembership({ id: "membership-2", workplace }), createMembership()];
+    await storePendingTap("user-1", createTap("in", createTime("09:00")));
+
+    await renderHome(createStatus(), { me: createMe({ memberships }) });
+
+    expect(await screen.findByText("You’re still working at Juniper Café")).toBeOnTheScreen();
+  });
+
   it("show the server's state and the reason after a conflict", async () => {
     mockApi("POST /attendance/tap", createTapResponse({ outcome: "conflict" }));
     const { user } = await renderHome();

@@ -12,7 +12,7 @@ import { DocumentsTile } from "../documents/DocumentsTile";
 import { DeletionCard } from "../privacy/DeletionNotice";
 import { useIsAccountLocked } from "../privacy/queries";
 import { ClockCard, ClockCardSkeleton } from "./clock/ClockCard";
-import { ClockNotices } from "./clock/ClockNotices";
+import { ClockNotices, OverdueShiftBanner } from "./clock/ClockNotices";
 import { EstimateRow } from "./EstimateRow";
 import { HomeDateRow, HomeHeader } from "./HomeHeader";
 
@@ -23,7 +23,7 @@ export function HomeScreen(): ReactNode {
   const isOnline = useIsOnline();
   const isLocked = useIsAccountLocked();
 
-  // Notices go under the clock, so that the button never moves under the worker's thumb.
+  // Notices about taps go under the clock, so that a tap or a sync does not move the button.
   return (
     <Screen
       header={<HomeHeader />}
@@ -35,6 +35,7 @@ export function HomeScreen(): ReactNode {
       <QueryState query={clockQuery} skeleton={isLocked ? <></> : <ClockCardSkeleton />}>
         {(clock) => (
           <>
+            <OverdueShiftBanner clock={clock} />
             {!isLocked && <ClockCard clock={clock} />}
             <ClockNotices clock={clock} />
             {!isOnline && !isLocked && clock.pendingTaps.length === 0 && (

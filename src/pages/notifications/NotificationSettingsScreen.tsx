@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import type { NotificationCategory } from "../../api/generated/types.gen";
 import {
@@ -11,13 +10,12 @@ import {
   Screen,
   SkeletonRows,
   SwitchRow,
-  Text,
 } from "../../components";
+import { Footnote } from "../../components/Footnote";
 import { useDevice } from "../../device";
 import { CATEGORY_APPEARANCES } from "../../services/notifications/appearance";
 import { useNotificationPermission } from "../../services/notifications/permission";
 import { usePreferenceEditor, usePreferencesQuery } from "../../services/notifications/preferences";
-import { spacing } from "../../theme";
 import { PermissionCard } from "./PermissionCard";
 
 const CATEGORIES = Object.keys(CATEGORY_APPEARANCES) as NotificationCategory[];
@@ -58,14 +56,10 @@ export function NotificationSettingsScreen(): ReactNode {
                 />
               ))}
             </RowGroup>
-            <Text variant="meta" style={styles.note}>
-              {t("notifications.settings.note")}
-            </Text>
+            <Footnote text={t("notifications.settings.note")} />
           </>
         )}
       </QueryState>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingHorizontal: spacing.xs } });

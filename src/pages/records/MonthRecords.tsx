@@ -14,6 +14,7 @@ import { listCorrectionNotices } from "../corrections/dayCorrections";
 import { useMonthCorrectionsQuery } from "../corrections/queries";
 import { RejectedTapBanners } from "../home/clock/RejectedTapBanners";
 import { StatementButton } from "../payroll/statement/StatementButton";
+import { useWorkplaceStatus } from "../workplaces/useWorkplaceStatus";
 import { CalendarGrid } from "./CalendarGrid";
 import { listDayNotices } from "./dayNotices";
 import { MonthSummary, MonthSummarySkeleton } from "./MonthSummary";
@@ -35,6 +36,7 @@ export function MonthRecords({ membershipId, initialMonth }: MonthRecordsProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwn = useMembership().id === membershipId;
+  const addWorkplaceName = useWorkplaceStatus();
   const today = useToday();
   const currentMonth = getMonth(today);
   const [selectedMonth, setSelectedMonth] = useState(initialMonth);
@@ -62,14 +64,20 @@ export function MonthRecords({ membershipId, initialMonth }: MonthRecordsProps):
       header={
         <Header
           title={title}
-          status={records ? getStatusLine(records) : !isError && t("common.loading")}
+          status={
+            records ? addWorkplaceName(getStatusLine(records)) : !isError && t("common.loading")
+          }
           trailing={records && <StatementButton membershipId={membershipId} month={month} />}
         />
       }
       onRefresh={() => Promise.all([refetch(), correctionsQuery.refetch()])}
     >
       {records && <FormerMemberBanner records={records} />}
-      {records ? <MonthSummary records={records} /> : !isError && <MonthSummarySkeleton />}
+      {records ? (
+        <MonthSummary records={records} hasPendingTaps={pendingTaps.length > 0} />
+      ) : (
+        !isError && <MonthSummarySkeleton />
+      )}
       <Card gap="xs" style={styles.calendar}>
         <MonthSelector month={month} maxMonth={currentMonth} onChange={setSelectedMonth} />
         {!records && isError ? (

@@ -7,7 +7,12 @@ import { Card, Row, Skeleton, SkeletonGroup, Stack, Stat, Text } from "../../com
 import { useMembership } from "../../services/session/AccountProvider";
 import { formatDuration, formatMoney, formatNumber } from "../../utils";
 
-export function MonthSummary({ records }: { records: MonthRecordsResponse }): ReactNode {
+interface MonthSummaryProps {
+  records: MonthRecordsResponse;
+  hasPendingTaps: boolean;
+}
+
+export function MonthSummary({ records, hasPendingTaps }: MonthSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { workplace } = useMembership();
   const { totalMinutes, estimatedPay, hourlyRates } = records;
@@ -50,6 +55,11 @@ export function MonthSummary({ records }: { records: MonthRecordsResponse }): Re
       {records.includesFlaggedShifts && (
         <Text variant="caption" color="danger">
           {t("records.includesFlagged")}
+        </Text>
+      )}
+      {hasPendingTaps && (
+        <Text variant="caption" color="warning">
+          {t("records.excludesPendingTaps")}
         </Text>
       )}
     </Card>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { Lock1, UserRemove } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,11 +21,23 @@ export function ClosedMonthBanner({ records }: RecordsBannerProps): ReactNode {
 
 export function FormerMemberBanner({ records }: RecordsBannerProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { id, workplace } = useMembership();
   if (records.isMemberActive) return null;
-  const message =
-    records.membershipId === id
-      ? t("records.formerMember.own", { workplace: workplace.name })
-      : t("records.formerMember.other", { name: records.displayName });
-  return <Banner tone="info" icon={UserRemove} message={message} />;
+  if (records.membershipId !== id) {
+    const message = t("records.formerMember.other", { name: records.displayName });
+    return <Banner tone="info" icon={UserRemove} message={message} />;
+  }
+  // A former member has no Home, and therefore no workplace switcher.
+  return (
+    <Banner
+      tone="info"
+      icon={UserRemove}
+      message={t("records.formerMember.own", { workplace: workplace.name })}
+      action={{
+        label: t("records.formerMember.action"),
+        onPress: () => navigation.navigate("Workplaces"),
+      }}
+    />
+  );
 }

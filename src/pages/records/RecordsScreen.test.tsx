@@ -110,6 +110,23 @@ it("marks the day of an unsynced tap", async () => {
   expect(screen.getByText("Start at 09:02")).toBeOnTheScreen();
 });
 
+it("says that the totals leave out an unsynced tap", async () => {
+  await storePendingTap();
+
+  await renderRecords();
+
+  expect(screen.getByText(/waiting to sync aren’t counted yet/)).toBeOnTheScreen();
+});
+
+it("names the workplace for a user who has two", async () => {
+  const workplace = createWorkplace({ id: "workplace-2", name: "Harbor Books" });
+  const memberships = [createMembership(), createMembership({ id: "membership-2", workplace })];
+
+  await renderRecords({}, { me: createMe({ memberships }) });
+
+  expect(screen.getByText("Juniper Café · 1 day worked")).toBeOnTheScreen();
+});
+
 it("shows an admin a member's records without the admin's own unsynced taps", async () => {
   await storePendingTap();
   const member = { membershipId: "membership-2", displayName: "Jun Lee" };

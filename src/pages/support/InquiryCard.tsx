@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { InquiryResponse } from "../../api/generated/types.gen";
-import { Card, IconTile, Pill, Row, Stack, Text } from "../../components";
+import { Card, Pill, RowContent, Text } from "../../components";
 import { convertToPhoneTimestamp, formatDate } from "../../utils";
 
 const CATEGORY_ICONS = { bug: Warning2, account: User, other: MessageQuestion };
@@ -18,17 +18,17 @@ export function InquiryCard({ inquiry }: { inquiry: InquiryResponse }): ReactNod
   const { category, status, answer, answeredAt } = inquiry;
   return (
     <Card>
-      <Row>
-        <IconTile icon={CATEGORY_ICONS[category]} />
-        <Stack fill gap="none">
-          <Text variant="rowTitle">{t(`support.categories.${category}`)}</Text>
-          <Text variant="meta">{formatPhoneDate(inquiry.createdAt)}</Text>
-        </Stack>
-        <Pill
-          tone={status === "answered" ? "success" : "info"}
-          label={t(`support.statuses.${status}`)}
-        />
-      </Row>
+      <RowContent
+        icon={CATEGORY_ICONS[category]}
+        title={t(`support.categories.${category}`)}
+        subtitle={formatPhoneDate(inquiry.createdAt)}
+        status={
+          <Pill
+            tone={status === "answered" ? "success" : "info"}
+            label={t(`support.statuses.${status}`)}
+          />
+        }
+      />
       <Text selectable>{inquiry.body}</Text>
       {answeredAt && (
         <Card variant="inset" gap="xs">

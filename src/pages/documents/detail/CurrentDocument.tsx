@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import type { DocumentResponse, RequirementStatus } from "../../../api/generated/types.gen";
-import { KeyValueRow, RowGroup, Text } from "../../../components";
-import { spacing } from "../../../theme";
+import { KeyValueRow, RowGroup } from "../../../components";
+import { Footnote } from "../../../components/Footnote";
 import { formatDate } from "../../../utils";
 import { PageCard, PageGrid, PageViewer } from "../PageGrid";
 
@@ -38,11 +37,7 @@ export function CurrentDocument({ document, status }: CurrentDocumentProps): Rea
           value={expiresAt ? formatDate(expiresAt) : t("documents.expiry.none")}
         />
       </RowGroup>
-      {isExpiryDerived && (
-        <Text variant="meta" style={styles.note}>
-          {t("documents.detail.derivedExpiry")}
-        </Text>
-      )}
+      {isExpiryDerived && <Footnote text={t("documents.detail.derivedExpiry")} />}
       <PageViewer
         photos={pageKeys}
         initialIndex={viewedIndex}
@@ -51,7 +46,3 @@ export function CurrentDocument({ document, status }: CurrentDocumentProps): Rea
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { marginTop: -spacing.xs, paddingHorizontal: spacing.xs },
-});

@@ -19,10 +19,10 @@ import {
 } from "../../../components";
 import { useOverviewQuery } from "../queries";
 import {
-  describeCounts,
   getProgress,
   needsAction,
   sortByMostUrgent,
+  summarizeCounts,
   TONE_BY_STATUS,
 } from "../status";
 import { TypeCard } from "./TypeCard";
@@ -44,7 +44,7 @@ function MemberRow({ member }: { member: MemberSummary }): ReactNode {
       subtitle={t("documents.progress", getProgress(requirements))}
       status={
         mostUrgent && (
-          <Pill label={describeCounts(requirements, 1)} tone={TONE_BY_STATUS[mostUrgent.status]} />
+          <Pill label={summarizeCounts(requirements)} tone={TONE_BY_STATUS[mostUrgent.status]} />
         )
       }
       onPress={() => navigation.navigate("MemberDocuments", { membershipId })}

@@ -13,21 +13,27 @@ import { useLiveValue } from "../../../services/taps/useLiveValue";
 import { formatDate, formatDuration, formatTime } from "../../../utils";
 import { useFlaggedShiftActions } from "../../corrections/useFlaggedShiftActions";
 import { getConflictReasonText } from "../../records/conflictText";
+import { OtherWorkplaceBanners } from "./OtherWorkplaceBanners";
 import { RejectedTapBanners } from "./RejectedTapBanners";
 import { useIsSyncDelayed } from "./useIsSyncDelayed";
 
 /** Of each kind. Records lists them all, and the next one moves up when one is settled. */
 const MAX_BANNER_COUNT = 2;
 
-/** What the worker should know or fix about their taps. Renders nothing when all is well. */
-export function ClockNotices({ clock }: { clock: Clock }): ReactNode {
-  const { flaggedShifts, openShift, conflicts } = clock.state.status;
+/** Goes above the clock: on a small screen, the worker must see it before pressing End work. */
+export function OverdueShiftBanner({ clock }: { clock: Clock }): ReactNode {
+  const { openShift } = clock.state.status;
   // The open shift can pass 16 hours, or be ended by a queued tap, after the status was read.
   const isOverdue = useLiveValue(() => isShiftOverdue(clock.state, clock.getNow()));
+  return isOverdue && openShift && <FlaggedShiftBanner shift={openShift} />;
+}
+
+/** What the worker should know or fix about their taps. Renders nothing when all is well. */
+export function ClockNotices({ clock }: { clock: Clock }): ReactNode {
+  const { flaggedShifts, conflicts } = clock.state.status;
   const endedFlaggedShifts = flaggedShifts.filter((shift) => shift.end !== null);
   return (
     <>
-      {isOverdue && openShift && <FlaggedShiftBanner shift={openShift} />}
       {endedFlaggedShifts.slice(-MAX_BANNER_COUNT).map((shift) => (
         <FlaggedShiftBanner key={shift.id} shift={shift} />
       ))}
@@ -35,6 +41,7 @@ export function ClockNotices({ clock }: { clock: Clock }): ReactNode {
         <ConflictBanner key={conflict.id} conflict={conflict} />
       ))}
       <RejectedTapBanners />
+      <OtherWorkplaceBanners />
       <SyncBanner clock={clock} />
     </>
   );

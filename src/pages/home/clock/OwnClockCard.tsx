@@ -21,7 +21,7 @@ import { type Clock, useClockQuery } from "../../../services/taps/useClock";
 import { useLiveValue } from "../../../services/taps/useLiveValue";
 import { formatDateTime, formatDuration, formatTime, getDate } from "../../../utils";
 import { useIsAccountLocked } from "../../privacy/queries";
-import { ClockNotices } from "./ClockNotices";
+import { ClockNotices, OverdueShiftBanner } from "./ClockNotices";
 import { ClockPills } from "./ClockPills";
 import { useTapHandler } from "./useTapHandler";
 
@@ -31,6 +31,7 @@ export function OwnClockCard(): ReactNode {
     <QueryState query={useClockQuery()} skeleton={<SkeletonRows count={1} />}>
       {(clock) => (
         <>
+          <OverdueShiftBanner clock={clock} />
           <ClockRow clock={clock} />
           <ClockNotices clock={clock} />
         </>

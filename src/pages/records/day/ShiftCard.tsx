@@ -4,31 +4,38 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ShiftDetailResponse } from "../../../api/generated/types.gen";
-import { Card, IconTile, Pill, Row, Stack, Text } from "../../../components";
-import { createStyles, radii, spacing, type Tone } from "../../../theme";
+import { Card, Pill, RowContent } from "../../../components";
+import { i18n } from "../../../i18n";
+import { createStyles, radii, type Tone } from "../../../theme";
 import { formatDuration } from "../../../utils";
-import { StatusPill } from "../../corrections/StatusPill";
+import { STATUS_TONES } from "../../corrections/correctionText";
 import { formatShiftTimes } from "../dayNotices";
 import type { TimelineSpan } from "./timeline";
 
-const MARK_TONES = {
-  voided: "neutral",
-  needsCorrection: "danger",
-  working: "success",
-  corrected: "info",
-  recordedOffline: "neutral",
-} as const satisfies Record<string, Tone>;
+interface ShiftMark {
+  label: string;
+  tone: Tone;
+}
 
-type ShiftMark = keyof typeof MARK_TONES;
-
-function listShiftMarks(shift: ShiftDetailResponse): ShiftMark[] {
-  if (shift.isVoided) return ["voided"];
+/** Returns the shift's states, the most important first. Only that one gets a pill. */
+function listShiftMarks(shift: ShiftDetailResponse, hasPendingCorrection: boolean): ShiftMark[] {
+  if (shift.isVoided) return [{ label: i18n.t("records.marks.voided"), tone: "neutral" }];
   const marks: ShiftMark[] = [];
-  if (shift.needsCorrection) marks.push("needsCorrection");
-  else if (!shift.end) marks.push("working");
-  if (shift.correctedBy) marks.push("corrected");
-  if (shift.isRecordedOffline) marks.push("recordedOffline");
+  if (hasPendingCorrection) {
+    marks.push({ label: i18n.t("corrections.status.pending"), tone: STATUS_TONES.pending });
+  }
+  if (shift.needsCorrection) {
+    marks.push({ label: i18n.t("records.marks.needsCorrection"), tone: "danger" });
+  } else if (!shift.end) {
+    marks.push({ label: i18n.t("records.marks.working"), tone: "success" });
+  }
+  if (shift.correctedBy) marks.push({ label: i18n.t("records.marks.corrected"), tone: "info" });
   return marks;
+}
+
+function describeDuration({ isVoided, minutes }: ShiftDetailResponse): string {
+  if (isVoided) return i18n.t("records.voidedShiftHint");
+  return minutes === null ? i18n.t("records.openShiftHint") : formatDuration(minutes);
 }
 
 interface ShiftCardProps extends PropsWithChildren {
@@ -45,27 +52,18 @@ export function ShiftCard({
 }: ShiftCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const duration =
-    shift.minutes === null ? t("records.openShiftHint") : formatDuration(shift.minutes);
+  const [mainMark, ...otherMarks] = listShiftMarks(shift, hasPendingCorrection);
+  const details = [describeDuration(shift), ...otherMarks.map(({ label }) => label)];
+  if (shift.isRecordedOffline) details.push(t("records.marks.recordedOffline"));
   return (
     <Card>
-      <Row align="flex-start">
-        <IconTile icon={Timer1} tone={shift.isVoided ? "neutral" : "accent"} />
-        <Row fill wrap justify="space-between" style={styles.heading}>
-          <Stack gap="none" style={styles.labels}>
-            <Text variant="rowTitle" style={shift.isVoided && styles.voidedTimes}>
-              {formatShiftTimes(shift)}
-            </Text>
-            <Text variant="meta">{shift.isVoided ? t("records.voidedShiftHint") : duration}</Text>
-          </Stack>
-          <Row wrap gap="xs" style={styles.marks}>
-            {hasPendingCorrection && <StatusPill status="pending" />}
-            {listShiftMarks(shift).map((mark) => (
-              <Pill key={mark} tone={MARK_TONES[mark]} label={t(`records.marks.${mark}`)} />
-            ))}
-          </Row>
-        </Row>
-      </Row>
+      <RowContent
+        icon={Timer1}
+        tone={shift.isVoided ? "neutral" : "accent"}
+        title={formatShiftTimes(shift)}
+        subtitle={details.join(" · ")}
+        status={mainMark && <Pill {...mainMark} />}
+      />
       {!shift.isVoided && (
         <View aria-hidden style={styles.track}>
           <View
@@ -81,10 +79,6 @@ export function ShiftCard({
 const TRACK_HEIGHT = 6;
 
 const useStyles = createStyles(({ colors }) => ({
-  heading: { minHeight: 40, columnGap: spacing.xs, rowGap: spacing.sm, alignContent: "center" },
-  labels: { maxWidth: "100%", gap: 2 },
-  marks: { maxWidth: "100%" },
-  voidedTimes: { color: colors.textSecondary, textDecorationLine: "line-through" },
   track: {
     height: TRACK_HEIGHT,
     overflow: "hidden",
