@@ -1,6 +1,6 @@
 import { getNotificationPreferences } from "../src/api/generated/sdk.gen";
 import { expect, tapNotification, test } from "./support";
-import { createSentContract } from "./support/contracts";
+import { createSentContract, openContractToSign } from "./support/contracts";
 import { getButton, openSettingsRow } from "./support/forms";
 import { expectContractOpen, openAppConnected } from "./support/notifications";
 
@@ -101,4 +101,17 @@ test("allowing alerts registers the device", async ({ accounts, openApp }) => {
   await getButton(page, "Turn on").click();
 
   expect((await registration).status()).toBe(204);
+});
+
+test("opening a contract from Home marks its notification read", async ({ accounts, openApp }) => {
+  const admin = await accounts.createAdmin();
+  const worker = await accounts.createWorker(admin);
+  await createSentContract(admin, worker);
+  const page = await openApp(worker);
+  await getButton(page, "Notifications, 1 new").waitFor();
+
+  await openContractToSign(page);
+  await getButton(page, "Back").click();
+
+  await expect(getButton(page, "Notifications")).toBeVisible();
 });

@@ -38,10 +38,6 @@ async function approvePendingCorrections({ client }: TestMember) {
   }
 }
 
-async function openHomeTab(page: Page) {
-  await page.getByRole("tab", { name: "Home" }).click();
-}
-
 async function switchWorkplace(page: Page, name: string) {
   await getButton(page, /switch workplace$/).click();
   await page.getByRole("radio", { name }).click();

@@ -1,5 +1,6 @@
-import { capture, test } from "../support";
-import { getButton, openSettingsRow } from "../support/forms";
+import { capture, setOffline, test } from "../support";
+import { getButton, getField, openSettingsRow } from "../support/forms";
+import { captureBusyState, LONG_NAME } from "../support/states";
 
 test("settings", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("mina"));
@@ -20,4 +21,19 @@ test("settings without a password", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.createAdmin());
   await openSettingsRow(page, /^Password/);
   await capture(page, "settings/password-not-set");
+});
+
+test("settings with a long name, busy and offline", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.createWorker(await accounts.createAdmin()));
+  await openSettingsRow(page, "Profile");
+  await getField(page, "Full name").fill(LONG_NAME);
+  await captureBusyState(getButton(page, "Save"), "settings/profile-busy", /\/me$/);
+  await getButton(page, "Profile").waitFor();
+  await capture(page, "settings/menu-long-text", { hasVariants: true, hasAxeScan: true });
+
+  await setOffline(page, true);
+  await page.getByRole("tab", { name: "Home" }).click();
+  await getButton(page, "Start work").click();
+  await openSettingsRow(page, "Sign out");
+  await capture(page, "settings/sign-out-unsent", { hasVariants: true, hasAxeScan: true });
 });

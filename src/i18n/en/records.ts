@@ -57,7 +57,11 @@ export const records = {
       in: "Started work · phone showed {{time}}",
       out: "Ended work · phone showed {{time}}",
     },
-    correction: { in: "Start corrected · {{date}}", out: "End corrected · {{date}}" },
+    correction: {
+      in: "Start corrected · {{date}}",
+      out: "End corrected · {{date}}",
+      closed: "Ended by a request · {{date}}",
+    },
   },
   conflict: {
     dismiss: "Dismiss",

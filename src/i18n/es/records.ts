@@ -57,7 +57,11 @@ export const records = {
       in: "Entrada · el teléfono marcaba {{time}}",
       out: "Salida · el teléfono marcaba {{time}}",
     },
-    correction: { in: "Entrada corregida · {{date}}", out: "Salida corregida · {{date}}" },
+    correction: {
+      in: "Entrada corregida · {{date}}",
+      out: "Salida corregida · {{date}}",
+      closed: "Cerrado por solicitud · {{date}}",
+    },
   },
   conflict: {
     dismiss: "Descartar",

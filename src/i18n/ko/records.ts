@@ -52,7 +52,11 @@ export const records = {
     tap: { in: "출근", out: "퇴근" },
     offlineTap: { in: "출근 · {{time}} 동기화", out: "퇴근 · {{time}} 동기화" },
     skewedTap: { in: "출근 · 휴대폰 시각 {{time}}", out: "퇴근 · 휴대폰 시각 {{time}}" },
-    correction: { in: "출근 정정 · {{date}}", out: "퇴근 정정 · {{date}}" },
+    correction: {
+      in: "출근 정정 · {{date}}",
+      out: "퇴근 정정 · {{date}}",
+      closed: "정정 요청으로 종료 · {{date}}",
+    },
   },
   conflict: {
     dismiss: "무시",

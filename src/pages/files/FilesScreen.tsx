@@ -8,7 +8,7 @@ import { ContractList } from "../contracts/ContractList";
 import { useUnsignedContractCount } from "../contracts/useUnsignedContractCount";
 import { DocumentList } from "../documents/DocumentList";
 import { useDocumentActionCount } from "../documents/useDocumentActionCount";
-import { useWorkplaceStatus } from "../workplaces/useWorkplaceStatus";
+import { useWorkplaceLabel } from "../workplaces/useWorkplaceLabel";
 
 type Section = "documents" | "contracts";
 
@@ -20,16 +20,15 @@ export function FilesScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, active, workplace } = useMembership();
-  const addWorkplaceName = useWorkplaceStatus();
+  const workplaceLabel = useWorkplaceLabel();
   const documentCount = useDocumentActionCount();
   const contractCount = useUnsignedContractCount();
 
   function getStatus(): string {
     if (!active || documentCount === undefined) return workplace.name;
     const count = documentCount + contractCount;
-    return addWorkplaceName(
-      count > 0 ? t("files.status.action", { count }) : t("files.status.none"),
-    );
+    const status = count > 0 ? t("files.status.action", { count }) : t("files.status.none");
+    return workplaceLabel ? `${workplaceLabel} · ${status}` : status;
   }
 
   const header = (

@@ -5,11 +5,13 @@ import { useTranslation } from "react-i18next";
 
 import { IconButton } from "../../components";
 import { useUnreadNotificationCount } from "../../services/notifications/inbox";
+import { useMarkReadOnNavigation } from "./useMarkReadOnNavigation";
 
-/** Opens the inbox, and shows its unread count. */
+/** Opens the inbox, and shows its unread count. It stays mounted under every other screen. */
 export function NotificationBell(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useMarkReadOnNavigation();
   return (
     <IconButton
       icon={Notification}

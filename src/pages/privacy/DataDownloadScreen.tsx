@@ -1,18 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
-import { Clock, DocumentText, Edit2, Export, Messages2, User } from "iconsax-react-nativejs";
+import { Clock, DocumentText, Edit2, Import, Messages2, User } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  Banner,
-  Button,
-  Header,
-  ListRow,
-  RowGroup,
-  Screen,
-  SectionTitle,
-  Text,
-} from "../../components";
+import { Banner, Button, Header, ListRow, RowGroup, Screen, SectionTitle } from "../../components";
+import { Footnote } from "../../components/Footnote";
 import { useDevice } from "../../device";
 import { useSession } from "../../services/session/SessionProvider";
 
@@ -45,7 +37,7 @@ export function DataDownloadScreen(): ReactNode {
           {download.isPending && <Banner tone="info" message={t("privacy.download.preparing")} />}
           {download.isError && <Banner tone="danger" message={t("privacy.download.failed")} />}
           <Button
-            icon={Export}
+            icon={Import}
             label={t("privacy.download.action")}
             busy={download.isPending}
             onPress={() => download.mutate()}
@@ -64,7 +56,7 @@ export function DataDownloadScreen(): ReactNode {
           />
         ))}
       </RowGroup>
-      <Text variant="meta">{t("privacy.download.hint")}</Text>
+      <Footnote text={t("privacy.download.hint")} />
     </Screen>
   );
 }

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { DeletionResponse } from "../../api/generated/types.gen";
-import { ListRow, MenuRow, RowGroup, SectionTitle, Text } from "../../components";
+import { ListRow, MenuRow, RowGroup, SectionTitle } from "../../components";
+import { Footnote } from "../../components/Footnote";
 import { formatDate } from "../../utils";
 
 const ERASED_ITEMS = [
@@ -44,7 +45,7 @@ export function DeletionConsequences({ deletion }: { deletion: DeletionResponse 
               />
             ))}
           </RowGroup>
-          <Text variant="meta">{t("privacy.deletion.keptHint")}</Text>
+          <Footnote text={t("privacy.deletion.keptHint")} />
         </>
       )}
     </>

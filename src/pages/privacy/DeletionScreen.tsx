@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
-import { Export, Lock1 } from "iconsax-react-nativejs";
+import { Import, Lock1 } from "iconsax-react-nativejs";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -68,7 +68,7 @@ export function DeletionScreen(): ReactNode {
             <DeletionConsequences deletion={deletion} />
             <RowGroup>
               <MenuRow
-                icon={Export}
+                icon={Import}
                 label={t("privacy.deletion.downloadFirst")}
                 onPress={() => navigation.navigate("DataDownload")}
               />

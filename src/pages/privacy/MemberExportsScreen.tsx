@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { ArchiveBox, Export } from "iconsax-react-nativejs";
+import { ArchiveBox, Import } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
@@ -15,8 +15,8 @@ import {
   ListScreen,
   Pill,
   showToast,
-  Text,
 } from "../../components";
+import { Footnote } from "../../components/Footnote";
 import { useDevice } from "../../device";
 import { getMediaUrl } from "../../services/media";
 import { useAccount } from "../../services/session/AccountProvider";
@@ -38,7 +38,7 @@ export function MemberExportsScreen(): ReactNode {
       items={exports}
       getKey={({ membershipId }) => membershipId}
       renderItem={(item) => <MemberExportRow item={item} />}
-      listFooter={exports?.length ? <Text variant="meta">{t("privacy.exports.hint")}</Text> : null}
+      listFooter={exports?.length ? <Footnote text={t("privacy.exports.hint")} /> : null}
       empty={
         <EmptyState
           icon={ArchiveBox}
@@ -92,7 +92,7 @@ function DownloadButton({ name, mediaKey }: { name: string; mediaKey: string }):
   }
   return (
     <IconButton
-      icon={Export}
+      icon={Import}
       variant="tinted"
       label={t("privacy.exports.download", { name })}
       onPress={() => download.mutate()}

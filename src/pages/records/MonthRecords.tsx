@@ -14,7 +14,7 @@ import { listCorrectionNotices } from "../corrections/dayCorrections";
 import { useMonthCorrectionsQuery } from "../corrections/queries";
 import { RejectedTapBanners } from "../home/clock/RejectedTapBanners";
 import { StatementButton } from "../payroll/statement/StatementButton";
-import { useWorkplaceStatus } from "../workplaces/useWorkplaceStatus";
+import { useWorkplaceLabel } from "../workplaces/useWorkplaceLabel";
 import { CalendarGrid } from "./CalendarGrid";
 import { listDayNotices } from "./dayNotices";
 import { MonthSummary, MonthSummarySkeleton } from "./MonthSummary";
@@ -36,7 +36,7 @@ export function MonthRecords({ membershipId, initialMonth }: MonthRecordsProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwn = useMembership().id === membershipId;
-  const addWorkplaceName = useWorkplaceStatus();
+  const workplaceLabel = useWorkplaceLabel();
   const today = useToday();
   const currentMonth = getMonth(today);
   const [selectedMonth, setSelectedMonth] = useState(initialMonth);
@@ -54,6 +54,7 @@ export function MonthRecords({ membershipId, initialMonth }: MonthRecordsProps):
 
   function getStatusLine({ dailyTotals: { length: count } }: MonthRecordsResponse): string {
     const days = count === 0 ? t("records.noDaysWorked") : t("records.daysWorked", { count });
+    if (workplaceLabel) return `${workplaceLabel} · ${days}`;
     if (correctionNotices.length === 0) return days;
     return t("corrections.monthStatus", { days, count: correctionNotices.length });
   }
@@ -64,9 +65,7 @@ export function MonthRecords({ membershipId, initialMonth }: MonthRecordsProps):
       header={
         <Header
           title={title}
-          status={
-            records ? addWorkplaceName(getStatusLine(records)) : !isError && t("common.loading")
-          }
+          status={records ? getStatusLine(records) : !isError && t("common.loading")}
           trailing={records && <StatementButton membershipId={membershipId} month={month} />}
         />
       }

@@ -5,7 +5,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Header, MenuRow, OptionRow, RowGroup, Screen, Text } from "../../components";
+import { Header, MenuRow, OptionRow, RowGroup, Screen } from "../../components";
+import { Footnote } from "../../components/Footnote";
 import { useLanguage, useLanguagePreference } from "../../i18n/LanguageProvider";
 import { LANGUAGE_NAMES, LANGUAGES, selectDeviceLanguage } from "../../i18n/languages";
 
@@ -36,7 +37,7 @@ export function LanguageScreen(): ReactNode {
           ))}
         </RowGroup>
       </View>
-      <Text variant="meta">{t("settings.language.note")}</Text>
+      <Footnote text={t("settings.language.note")} />
     </Screen>
   );
 }

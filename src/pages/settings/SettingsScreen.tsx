@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { usePrefetchQuery } from "@tanstack/react-query";
 import Constants from "expo-constants";
-import { Export, Lock, MessageQuestion, Moon, Shop, Trash, User } from "iconsax-react-nativejs";
+import { Import, Lock, MessageQuestion, Moon, Shop, Trash, User } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -93,7 +93,7 @@ function SettingsMenu(): ReactNode {
           onPress={() => navigation.navigate("Support")}
         />
         <MenuRow
-          icon={Export}
+          icon={Import}
           label={t("privacy.download.title")}
           onPress={() => navigation.navigate("DataDownload")}
         />

@@ -57,7 +57,7 @@ it.each([
   [{}, "Ended work"],
   [{ isRecordedOffline: true, serverTime: createTime("16:05", 13) }, "Ended work · synced 16:05"],
   [{ deviceTime: createTime("15:22", 13) }, "Ended work · phone showed 15:22"],
-  [{ source: "correction", serverTime: createTime("08:00", 14) }, "End corrected · Jan 14"],
+  [{ source: "correction", serverTime: createTime("08:00", 14) }, "Ended by a request · Jan 14"],
 ])("describes an event with %j", async (overrides, expectedLabel) => {
   const events = [createEvent(createTime("15:52:30", 13), { type: "out", ...overrides })];
 
@@ -65,6 +65,19 @@ it.each([
 
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   expect(screen.getByText("15:52:30")).toBeOnTheScreen();
+});
+
+it("describes the two events of an approval", async () => {
+  const approval = { source: "correction", serverTime: createTime("08:00", 14) };
+  const events = [
+    createEvent(createTime("09:00", 13), approval),
+    createEvent(createTime("12:30", 13), { ...approval, type: "out" }),
+  ];
+
+  await renderDay({ shifts: [createShift({ events })] });
+
+  expect(screen.getByText("Start corrected · Jan 14")).toBeOnTheScreen();
+  expect(screen.getByText("End corrected · Jan 14")).toBeOnTheScreen();
 });
 
 it("says when a day has no shifts", async () => {

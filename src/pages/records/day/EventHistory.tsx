@@ -21,10 +21,15 @@ function formatOtherTime(timestamp: string, { effectiveTime }: AttendanceEventRe
   return isSameDay ? formatTime(timestamp) : formatDateTime(timestamp, "short");
 }
 
-function getEventLabel(event: AttendanceEventResponse): string {
+function getEventLabel(event: AttendanceEventResponse, events: AttendanceEventResponse[]): string {
   const { type, serverTime, deviceTime, effectiveTime } = event;
   if (event.source === "correction") {
-    return i18n.t(`records.history.correction.${type}`, { date: formatDate(serverTime, "short") });
+    const date = formatDate(serverTime, "short");
+    // An approval writes a start and an end together. A request for an open shift writes an end.
+    const isApproval = events.some(
+      (other) => other.type === "in" && other.serverTime === serverTime,
+    );
+    return i18n.t(`records.history.correction.${isApproval ? type : "closed"}`, { date });
   }
   if (event.isRecordedOffline) {
     const time = formatOtherTime(serverTime, event);
@@ -61,7 +66,7 @@ export function EventHistory({ date, events }: EventHistoryProps): ReactNode {
         {events.map((event) => (
           <KeyValueRow
             key={event.id}
-            label={getEventLabel(event)}
+            label={getEventLabel(event, events)}
             value={formatEventTime(event, date)}
           />
         ))}
