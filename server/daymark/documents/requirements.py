@@ -6,6 +6,8 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import load_only, raiseload
+from sqlalchemy.orm.interfaces import ORMOption
 
 from daymark.core.context import Context
 from daymark.documents.document_types import list_types
@@ -24,6 +26,16 @@ from daymark.workplaces.memberships import list_members
 from daymark.workplaces.models import Membership, Workplace
 
 URGENCY_RANK_BY_STATUS = {status: rank for rank, status in enumerate(RequirementStatus)}
+# Loads what a status needs and joins nothing. A document's type must be in the session already.
+STATUS_LOAD_OPTIONS = [
+    load_only(
+        SubmittedDocument.membership_id,
+        SubmittedDocument.type_id,
+        SubmittedDocument.expires_at,
+        SubmittedDocument.resubmission_note,
+    ),
+    raiseload("*", sql_only=True),
+]
 
 
 @dataclass(frozen=True)
@@ -42,14 +54,22 @@ def get_urgency_key(requirement: Requirement) -> tuple[int, date]:
 
 
 async def load_requirements(
-    context: Context, members: Sequence[Membership], types: Sequence[DocumentType], today: date
+    context: Context,
+    members: Sequence[Membership],
+    types: Sequence[DocumentType],
+    today: date,
+    load_options: Sequence[ORMOption] = (),
 ) -> dict[UUID, list[Requirement]]:
     """Return the requirements of each member, most urgent first, in two queries."""
     member_ids = [member.id for member in members]
     documents = await context.session.scalars(
-        select(SubmittedDocument).where(
-            SubmittedDocument.membership_id.in_(member_ids), SubmittedDocument.is_current
+        select(SubmittedDocument)
+        .where(
+            SubmittedDocument.membership_id.in_(member_ids),
+            SubmittedDocument.type_id.in_([document_type.id for document_type in types]),
+            SubmittedDocument.is_current,
         )
+        .options(*load_options)
     )
     document_by_key = {(row.membership_id, row.type_id): row for row in documents.unique()}
     exemptions = await context.session.scalars(
@@ -101,7 +121,9 @@ async def get_overview(context: Context, workplace: Workplace) -> DocumentOvervi
     today = workplace.get_local_date(context.now)
     types = [row for row in await list_types(context, workplace.id) if not row.is_archived]
     members = await list_members(context, workplace.id)
-    requirements_by_member_id = await load_requirements(context, members, types, today)
+    requirements_by_member_id = await load_requirements(
+        context, members, types, today, STATUS_LOAD_OPTIONS
+    )
     return DocumentOverviewResponse(
         today=today,
         types=[DocumentTypeResponse.model_validate(document_type) for document_type in types],
