@@ -12,7 +12,7 @@ from daymark.attendance.schemas import (
     TapRequest,
     TapResponse,
 )
-from daymark.core.context import RequestContext
+from daymark.core.context import PRIORITY, RequestContext
 from daymark.core.dates import parse_month
 from daymark.core.schemas import Month
 from daymark.workplaces.dependencies import Admin, CurrentMember, LockedCaller, QueriedMember
@@ -20,7 +20,7 @@ from daymark.workplaces.dependencies import Admin, CurrentMember, LockedCaller, 
 router = APIRouter(tags=["attendance"])
 
 
-@router.post("/attendance/tap")
+@router.post("/attendance/tap", dependencies=[PRIORITY])
 async def record_tap(
     body: TapRequest, context: RequestContext, caller: LockedCaller
 ) -> TapResponse:

@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from daymark.core.adapters import Adapters
 from daymark.core.database import create_database_engine
+from daymark.core.priority import PriorityGate
 from daymark.core.realtime import DataChangedEvent, Realtime
 from daymark.core.schemas import Schema
 from daymark.core.settings import Settings
@@ -39,6 +40,7 @@ class Runtime:
         self.adapters = adapters
         self.engine = create_database_engine(settings.database_url)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.priority_gate = PriorityGate()
         self.realtime = Realtime(settings.redis_url)
         self._tasks: set[asyncio.Task[object]] = set()
 
@@ -109,9 +111,21 @@ class Context:
 
 async def open_request_context(request: Request) -> AsyncIterator[Context]:
     runtime: Runtime = request.app.state.runtime
+    if request.method == "GET":
+        await runtime.priority_gate.wait_until_open()
     async with runtime.open_context() as context:
         yield context
 
 
 # The "function" scope commits before the response is sent.
 RequestContext = Annotated[Context, Depends(open_request_context, scope="function")]
+
+
+async def prioritize_request(request: Request) -> AsyncIterator[None]:
+    runtime: Runtime = request.app.state.runtime
+    with runtime.priority_gate.track_priority_request():
+        yield
+
+
+PRIORITY = Depends(prioritize_request, scope="function")
+"""Goes in the `dependencies` of a short route that reads must not delay."""
