@@ -3,12 +3,13 @@ import { createShift, getClockButton, listShifts, sendTap } from "./support/atte
 import {
   fileCorrection,
   getCorrectionStatus,
-  getExactButton,
   getPickerField,
   openCorrectionsList,
   openDay,
+  saveAndApprove,
   sendRequest,
 } from "./support/corrections";
+import { getButton } from "./support/forms";
 
 /** The worker has one shift, yesterday from 09:10 to 12:30. */
 async function createTeam(accounts, clock) {
@@ -33,7 +34,7 @@ test("acceptance 5: approval moves the start from 09:10 to 09:00", async ({
   const page = await openApp(admin);
   await openCorrectionsList(page);
 
-  await getExactButton(page, "Approve").click();
+  await getButton(page, "Approve").click();
 
   await expect(page.getByText("Nothing waiting for you")).toBeVisible();
   expect(await listShifts(worker)).toMatchObject([{ start: "2027-03-23T09:00:00-04:00" }]);
@@ -50,8 +51,8 @@ test("acceptance 6: Reject with an empty note shows an error and stays pending",
   const page = await openApp(admin);
   await openCorrectionsList(page);
 
-  await getExactButton(page, "Reject").click();
-  await getExactButton(page, "Reject request").click();
+  await getButton(page, "Reject").click();
+  await getButton(page, "Reject request").click();
 
   await expect(page.getByText("Write a note to say why.")).toBeVisible();
   expect(await getCorrectionStatus(worker, correction.id)).toBe("pending");
@@ -67,15 +68,15 @@ test("a worker files a request and sees the admin's rejection arrive", async ({
   await openCorrectionsList(adminPage);
   await openDay(workerPage, "March 23");
 
-  await getExactButton(workerPage, "Request correction").click();
+  await getButton(workerPage, "Request correction").click();
   await pickDateTime(getPickerField(workerPage, "Start time"), "09:00");
   await expect(workerPage.getByText("3h30m")).toBeVisible();
   await sendRequest(workerPage, "I opened the shop first.");
   await expect(workerPage.getByText("Waiting for a manager · sent today")).toBeVisible();
 
-  await getExactButton(adminPage, "Reject").click();
+  await getButton(adminPage, "Reject").click();
   await adminPage.getByRole("textbox", { name: "Note" }).fill("Jun opened that day.");
-  await getExactButton(adminPage, "Reject request").click();
+  await getButton(adminPage, "Reject request").click();
 
   await expect(workerPage.getByText("Rejected by Dana Ortiz today")).toBeVisible();
   await expect(workerPage.getByText("“Jun opened that day.”")).toBeVisible();
@@ -88,9 +89,9 @@ test("a worker withdraws a request", async ({ accounts, clock, openApp }) => {
   await openDay(page, "March 23");
 
   await page.getByText("Withdraw", { exact: true }).click();
-  await getExactButton(page, "Withdraw request").click();
+  await getButton(page, "Withdraw request").click();
 
-  await expect(getExactButton(page, "Request correction")).toBeVisible();
+  await expect(getButton(page, "Request correction")).toBeVisible();
   expect(await getCorrectionStatus(worker, correction.id)).toBe("withdrawn");
 });
 
@@ -106,7 +107,7 @@ test("the prompt for a forgotten shift files a request and frees Start work", as
   await pickDateTime(getPickerField(page, "End time"), "17:00");
   await sendRequest(page, "Forgot to end work");
   await expect(page.getByText("Waiting for a manager · sent today")).toBeVisible();
-  await getExactButton(page, "Back").click();
+  await getButton(page, "Back").click();
 
   await expect(getClockButton(page, "Start work")).toBeVisible();
   await expect(page.getByText("Your correction is pending")).toBeVisible();
@@ -123,8 +124,7 @@ test("an admin files and approves a correction from a tap conflict", async ({
 
   await page.getByText(/End not recorded/).click();
   await pickDateTime(getPickerField(page, "Start time"), "07:00");
-  await sendRequest(page, "The start was never tapped.");
-  await getExactButton(page, "Approve").click();
+  await saveAndApprove(page, "The start was never tapped.");
 
   await expect(page.getByText("Approved by Dana Ortiz today")).toBeVisible();
   expect(await listShifts(worker)).toMatchObject([{ start: "2027-03-24T07:00:00-04:00" }]);
@@ -137,7 +137,7 @@ test("a night shift asks about a skipped time and counts elapsed minutes", async
   const worker = await accounts.createWorker(await accounts.createAdmin());
   const page = await openApp(worker, { contextOptions: { timezoneId: "Asia/Seoul" } });
   await openDay(page, "March 13");
-  await getExactButton(page, "Add a missed shift").click();
+  await getButton(page, "Add a missed shift").click();
 
   await pickDateTime(getPickerField(page, "Start time"), "22:00");
   await pickDateTime(getPickerField(page, "End time"), "02:30");

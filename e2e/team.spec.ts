@@ -85,8 +85,8 @@ test("an admin hands the workplace over and leaves", async ({ accounts, openApp 
   const workerPage = await openApp(await accounts.createWorker(admin));
   const adminPage = await openApp(admin);
   await openMember(adminPage, "Mina Kim");
-  await getButton(adminPage, "Make administrator").click();
-  await getButton(adminPage, "Yes, make administrator").click();
+  await getButton(adminPage, "Make manager").click();
+  await getButton(adminPage, "Yes, make manager").click();
   await expect(workerPage.getByRole("tab", { name: "Workers" })).toBeVisible();
   await getButton(adminPage, "Back").click();
 

@@ -2,20 +2,12 @@ import { getMe } from "../src/api/generated/sdk.gen";
 import { expect, test } from "./support";
 import {
   chooseOption,
+  createAccount,
   getButton,
   getField,
   openSettingsRow,
-  requestCode,
   submitInviteCode,
 } from "./support/forms";
-
-async function createAccount(page, accounts, name: string) {
-  const email = accounts.createEmail();
-  await requestCode(page, "Create an account", email);
-  await getField(page, "6-digit code").fill(await accounts.readCode(email));
-  await getField(page, "Full name").fill(name);
-  await getButton(page, "Continue").click();
-}
 
 test("a new user creates a workplace, and a second new user joins it by code", async ({
   accounts,

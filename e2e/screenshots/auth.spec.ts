@@ -1,6 +1,7 @@
 import { signOutEverywhere } from "../../src/api/generated/sdk.gen";
 import { capture, setOffline, test } from "../support";
 import { getButton, getField, requestCode, submitPassword } from "../support/forms";
+import { captureBusyState } from "../support/states";
 
 test("sign-in", async ({ openApp }) => {
   const page = await openApp();
@@ -8,7 +9,7 @@ test("sign-in", async ({ openApp }) => {
   await getField(page, "Password").fill("not my password");
   await capture(page, "auth/sign-in");
 
-  await getButton(page, "Sign in").click();
+  await captureBusyState(getButton(page, "Sign in"), "auth/sign-in-busy", /\/signin$/);
   await page.getByText("don’t match").waitFor();
   await capture(page, "auth/sign-in-wrong-password");
 

@@ -1,5 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
+import type { Accounts } from "./Accounts";
+
 /** A string `name` must match the whole accessible name. */
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole("button", { name, exact: true });
@@ -22,6 +24,15 @@ export async function requestCode(page: Page, entryName: string, email: string):
   await getField(page, "Email").fill(email);
   await getButton(page, "Email me a code").click();
   await getField(page, "6-digit code").waitFor();
+}
+
+/** Goes from Sign-in to the workplace picker, as a new user named `name`. */
+export async function createAccount(page: Page, accounts: Accounts, name: string): Promise<void> {
+  const email = accounts.createEmail();
+  await requestCode(page, "Create an account", email);
+  await getField(page, "6-digit code").fill(await accounts.readCode(email));
+  await getField(page, "Full name").fill(name);
+  await getButton(page, "Continue").click();
 }
 
 /** Goes from the workplace picker to Join, and submits `inviteCode`. */

@@ -9,5 +9,5 @@ export async function openWorkersTab(page: Page): Promise<void> {
 /** Opens a member's page from the Workers tab. */
 export async function openMember(page: Page, name: string): Promise<void> {
   await openWorkersTab(page);
-  await getButton(page, new RegExp(`^${name}.* (Worker|Admin|Until)`)).click();
+  await getButton(page, new RegExp(`^${name}.* (Worker|Manager|Until)`)).click();
 }

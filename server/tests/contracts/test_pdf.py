@@ -120,7 +120,7 @@ async def test_last_page_is_the_certificate(clients, fake_clock):
 async def test_certificate_says_when_a_sole_admin_sent_their_own_contract(admin_client):
     text = await sign_and_extract_text(admin_client, admin_client)
 
-    assert "only administrator" in text
+    assert "only manager" in text
 
 
 async def test_pdf_has_the_signature_image(admin_client, worker_client):

@@ -105,7 +105,7 @@ export const corrections = {
     edit: "Change times",
     void: "Remove shift",
     recorded: "Recorded",
-    stillOpen: "Still open. Sending this request ends it.",
+    stillOpen: "Still open. This correction ends it.",
     voidHint: "Once approved, this shift no longer counts. It stays in the day’s history.",
     start: { date: "Start date", time: "Start time", required: "Choose the start time." },
     end: { date: "End date", time: "End time", required: "Choose the end time." },
@@ -128,6 +128,9 @@ export const corrections = {
     },
     submit: "Send request",
     sent: "Request sent",
+    adminTitle: "Correct a shift",
+    adminSubmit: "Save and approve",
+    notApproved: "Saved, but not approved yet",
     notRecorded: {
       in: "A start at {{time}} wasn’t recorded",
       out: "An end at {{time}} wasn’t recorded",

@@ -24,7 +24,6 @@ export const team = {
       in: "Start not recorded · {{time}}",
       out: "End not recorded · {{time}}",
     },
-    missingRate: "No hourly rate yet",
   },
   checklist: {
     title: "Set up your workplace",
@@ -45,7 +44,7 @@ export const team = {
     copyLabel: "Copy invite code",
     copied: "Invite code copied",
     shareLabel: "Share invite code",
-    shareFailed: "Couldn’t pass the code on. Try again.",
+    shareFailed: "Couldn’t share the code. Try again.",
     shareText:
       "Join {{workplace}} on Daymark. Open the app, choose “Join a workplace” and enter {{code}}. The code works until {{time}}.",
     regenerate: "Get a new code",
@@ -63,7 +62,6 @@ export const team = {
     former: "Former · {{count}}",
     you: "{{name}} (you)",
     roleAndRate: "{{role}} · {{rate}}",
-    admin: "Admin",
     leftOn: "Until {{date}}",
     aloneTitle: "It’s just you so far",
     aloneMessage: "Share the invite code. People appear here as soon as they join.",
@@ -74,20 +72,21 @@ export const team = {
     left: "Left",
     email: "Email",
     records: "Records",
+    monthTime: "{{duration}} in {{month}}",
     allHistory: "See all",
     access: "Access",
     creatorNotice: "{{name}} created this workplace, so only they can change their own access.",
     soleAdminNotice:
-      "You’re the only administrator. Make someone else an administrator before you step down or leave.",
+      "You’re the only manager. Make someone else a manager before you step down or leave.",
   },
   actions: {
     promote: {
-      label: "Make administrator",
-      confirm: "Yes, make administrator",
-      title: "Make {{name}} an administrator?",
+      label: "Make manager",
+      confirm: "Yes, make manager",
+      title: "Make {{name}} a manager?",
       message:
         "They’ll see everyone’s records, rates, contracts and documents, and can approve corrections and manage the team.",
-      done: "{{name}} is now an administrator",
+      done: "{{name}} is now a manager",
     },
     demote: {
       label: "Change to worker",
@@ -99,8 +98,8 @@ export const team = {
     stepDown: {
       label: "Step down",
       confirm: "Yes, step down",
-      title: "Step down as administrator?",
-      message: "You’ll stay on the team as a worker. Only another administrator can undo this.",
+      title: "Step down as manager?",
+      message: "You’ll stay on the team as a worker. Only another manager can undo this.",
       done: "You’re now a worker",
     },
     deactivate: {
@@ -120,7 +119,7 @@ export const team = {
     },
     openShiftWarning:
       "{{name}} is still clocked in. That shift will need a correction before it counts.",
-    adminAgainWarning: "{{name}} will be an administrator again.",
+    adminAgainWarning: "{{name}} will be a manager again.",
   },
   rates: {
     title: "Hourly rate",
@@ -133,7 +132,7 @@ export const team = {
     fromContract: "From {{date}} · by contract",
     current: "Current",
     upcoming: "Upcoming",
-    otherAdminNotice: "Another administrator sets your rate.",
+    otherAdminNotice: "Another manager sets your rate.",
     removeLabel: "Remove the rate from {{date}}",
     removeTitle: "Remove this upcoming rate?",
     removeMessage: "{{amount}} an hour won’t take effect on {{date}}.",
@@ -141,14 +140,14 @@ export const team = {
     form: {
       amount: "New rate",
       suffix: "per hour",
-      currentHint: "Currently {{amount}} per hour.",
+      currentHint: "Currently {{amount}} per hour",
       effectiveDate: "Takes effect on",
       dateHint: "Shifts before this date keep their rate.",
       firstRateHint: "The first rate also covers any earlier shifts.",
       replaces: "This replaces the {{amount}} rate that starts on the same day.",
       laterRate: "It applies until {{date}}, when {{amount}} takes over.",
       selfNotice:
-        "As the only administrator you can set your own rate. The history will say that you did.",
+        "As the only manager you can set your own rate. The history will say that you did.",
       submit: "Save rate",
       saved: "Rate saved",
     },
@@ -168,7 +167,7 @@ export const team = {
     titleWithSubject: "{{title}} · {{name}}",
     byline: "{{time}} · by {{name}}",
     unknownActor: "a former member",
-    selfDecided: "Own decision as sole admin",
+    selfDecided: "Own decision as the only manager",
     backdated: "Backdated",
     change: "{{before}} → {{after}}",
     setting: "{{label}}: {{change}}",
@@ -236,13 +235,13 @@ export const team = {
     label: "Leave workplace",
     title: "Leave {{name}}?",
     message:
-      "You’ll no longer clock in or see its messages. You can still read your own records and contracts. Only an administrator can bring you back.",
+      "You’ll no longer clock in or see its messages. You can still read your own records and contracts. Only a manager can bring you back.",
     openShiftWarning: "You’re still clocked in. End work first, so that this shift counts.",
     confirm: "Leave",
     done: "You left {{name}}",
   },
   errors: {
-    last_admin: "A workplace needs an administrator. Make someone else one first.",
+    last_admin: "A workplace needs a manager. Make someone else one first.",
     creator_protected: "Only the person who created the workplace can change their own access.",
     member_inactive: "This person is no longer a member. Reactivate them first.",
     member_erased: "This person deleted their account, so they can’t be reactivated.",

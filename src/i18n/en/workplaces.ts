@@ -1,5 +1,5 @@
 export const workplaces = {
-  roles: { worker: "Worker", admin: "Administrator", former: "Former member" },
+  roles: { worker: "Worker", admin: "Manager", former: "Former member" },
   picker: {
     greeting: "Hi, {{name}}",
     emptyStatus: "Let’s find your workplace",
@@ -26,7 +26,7 @@ export const workplaces = {
   create: {
     title: "Create a workplace",
     description: "I manage a team",
-    status: "You’ll be its administrator",
+    status: "You’ll be its manager",
     name: "Workplace name",
     namePlaceholder: "Café, shop or site",
     timeZone: "Time zone",
@@ -41,14 +41,14 @@ export const workplaces = {
     currencyRequired: "Choose a currency.",
   },
   errors: {
-    admin_required: "Only an administrator can do that.",
-    other_admin_required: "Another administrator has to do this for you.",
+    admin_required: "Only a manager can do that.",
+    other_admin_required: "Another manager has to do this for you.",
     membership_inactive:
-      "You’re no longer a member of this workplace. Ask an administrator to reactivate you.",
+      "You’re no longer a member of this workplace. Ask a manager to reactivate you.",
     name_required: "Add your name in Settings first.",
     invite_code_unknown: "We can’t find that code. Check it and try again.",
     invite_code_expired: "That code has expired. Ask your manager for a new one.",
-    month_closed: "That month is closed. An administrator has to reopen it first.",
+    month_closed: "That month is closed. A manager has to reopen it first.",
   },
   fieldErrors: {},
 } as const;

@@ -134,7 +134,7 @@ export const contracts = {
     terms: "Condiciones",
     parties: "Nombres en el contrato",
     startDate: "Fecha de inicio",
-    startDateHint: "Una vez firmado, el salario se aplica desde esta fecha.",
+    startDateHint: "Una vez firmado, el salario es su tarifa por hora desde esta fecha.",
     endDate: "Fecha de fin",
     dutiesPlaceholder: "El puesto y sus tareas",
     specialTermsTitle: "Cláusulas especiales · {{termCount}} de {{maxCount}}",

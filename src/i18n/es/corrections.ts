@@ -107,7 +107,7 @@ export const corrections = {
     edit: "Cambiar horario",
     void: "Quitar turno",
     recorded: "Registrado",
-    stillOpen: "Sigue abierto. Se cerrará al enviar esta solicitud.",
+    stillOpen: "Sigue abierto. Esta corrección lo cerrará.",
     voidHint: "Una vez aprobado, este turno deja de contar. Queda en el historial del día.",
     start: {
       date: "Día de entrada",
@@ -134,6 +134,9 @@ export const corrections = {
     },
     submit: "Enviar solicitud",
     sent: "Solicitud enviada",
+    adminTitle: "Corregir un turno",
+    adminSubmit: "Guardar y aprobar",
+    notApproved: "Guardada, pero aún sin aprobar",
     notRecorded: {
       in: "No se registró una entrada ({{time}})",
       out: "No se registró una salida ({{time}})",

@@ -21,7 +21,6 @@ export const team = {
     attention: "Requiere atención · {{count}}",
     flaggedShift: "Turno de más de 16 h · {{date}}",
     conflict: { in: "Entrada no registrada · {{time}}", out: "Salida no registrada · {{time}}" },
-    missingRate: "Aún sin tarifa por hora",
   },
   checklist: {
     title: "Prepara tu lugar de trabajo",
@@ -64,7 +63,6 @@ export const team = {
     former: "Exmiembros · {{count}}",
     you: "{{name}} (tú)",
     roleAndRate: "{{role}} · {{rate}}",
-    admin: "Admin.",
     leftOn: "Hasta el {{date}}",
     aloneTitle: "Por ahora solo estás tú",
     aloneMessage: "Comparte el código de invitación. Aparecerán aquí en cuanto se unan.",
@@ -75,6 +73,7 @@ export const team = {
     left: "Baja",
     email: "Correo",
     records: "Registros",
+    monthTime: "{{duration}} en {{month}}",
     allHistory: "Ver todo",
     access: "Acceso",
     creatorNotice:

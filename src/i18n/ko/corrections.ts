@@ -97,7 +97,7 @@ export const corrections = {
     edit: "시간 변경",
     void: "근무 삭제",
     recorded: "기록된 시간",
-    stillOpen: "아직 퇴근 전이에요. 요청을 보내면 퇴근 처리돼요.",
+    stillOpen: "아직 퇴근 전이에요. 이 정정으로 퇴근 처리돼요.",
     voidHint: "승인되면 이 근무는 합계에서 빠져요. 그날의 이력에는 남아요.",
     start: { date: "출근 날짜", time: "출근 시각", required: "출근 시각을 선택해 주세요." },
     end: { date: "퇴근 날짜", time: "퇴근 시각", required: "퇴근 시각을 선택해 주세요." },
@@ -120,6 +120,9 @@ export const corrections = {
     },
     submit: "요청 보내기",
     sent: "요청을 보냈어요",
+    adminTitle: "근무 정정",
+    adminSubmit: "저장하고 승인",
+    notApproved: "저장했지만 아직 승인되지 않았어요",
     notRecorded: {
       in: "{{time}} 출근이 기록되지 않았어요",
       out: "{{time}} 퇴근이 기록되지 않았어요",

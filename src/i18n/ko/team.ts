@@ -21,7 +21,6 @@ export const team = {
     attention: "확인 필요 · {{count}}",
     flaggedShift: "16시간 초과 근무 · {{date}}",
     conflict: { in: "출근 기록 안 됨 · {{time}}", out: "퇴근 기록 안 됨 · {{time}}" },
-    missingRate: "아직 시급이 없어요",
   },
   checklist: {
     title: "근무지 설정하기",
@@ -59,7 +58,6 @@ export const team = {
     former: "퇴사 · {{count}}명",
     you: "{{name}} (나)",
     roleAndRate: "{{role}} · {{rate}}",
-    admin: "관리자",
     leftOn: "{{date}}까지",
     aloneTitle: "아직 나 혼자예요",
     aloneMessage: "초대 코드를 공유해 보세요. 참여하면 바로 여기에 표시돼요.",
@@ -70,6 +68,7 @@ export const team = {
     left: "퇴사일",
     email: "이메일",
     records: "근무 기록",
+    monthTime: "{{month}} {{duration}}",
     allHistory: "전체 보기",
     access: "권한",
     creatorNotice: "{{name}}님은 이 근무지를 만든 사람이라 본인만 권한을 바꿀 수 있어요.",

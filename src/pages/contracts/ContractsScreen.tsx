@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { Add, DocumentText } from "iconsax-react-nativejs";
+import { Add, DocumentText, Profile } from "iconsax-react-nativejs";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { ContractStatus } from "../../api/generated/types.gen";
+import type { ContractStatus, ContractSummaryResponse } from "../../api/generated/types.gen";
 import {
   Button,
   EmptyState,
@@ -12,6 +12,7 @@ import {
   OptionSheet,
   SegmentedControl,
 } from "../../components";
+import { useMembership } from "../../services/session/AccountProvider";
 import { ContractRow } from "./ContractRow";
 import { useContractsQuery, useContractSummary } from "./queries";
 import { describeSummary } from "./status";
@@ -29,18 +30,33 @@ const STATUSES_BY_FILTER: Record<Filter, ContractStatus[]> = {
 
 const MIN_SEARCHABLE_MEMBER_COUNT = 10;
 
+/** The first filter that has contracts, so that the screen does not open on an empty list. */
+function getDefaultFilter(summary: ContractSummaryResponse | undefined): Filter {
+  if (!summary || summary.awaitingCount > 0) return "awaiting";
+  if (summary.draftCount > 0) return "drafts";
+  return summary.signedCount > 0 ? "signed" : "awaiting";
+}
+
 /** The workplace's contracts by status, for admins. */
 export function ContractsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [filter, setFilter] = useState<Filter>("awaiting");
+  const { id: ownId } = useMembership();
+  const summary = useContractSummary();
+  const [chosenFilter, setChosenFilter] = useState<Filter | null>(null);
+  const filter = chosenFilter ?? getDefaultFilter(summary);
   const [isChoosingMember, setIsChoosingMember] = useState(false);
   const query = useContractsQuery({ status: STATUSES_BY_FILTER[filter] });
-  const summary = useContractSummary();
   const { members, canManage } = useContractMembers();
   const memberOptions = members
     .filter(({ id, active }) => active && canManage(id))
-    .map(({ id, displayName }) => ({ value: id, label: displayName }));
+    .sort((left, right) => Number(left.id === ownId) - Number(right.id === ownId))
+    .map(({ id, displayName: name, role }) => ({
+      value: id,
+      label: id === ownId ? t("team.workers.you", { name }) : name,
+      description: t(`workplaces.roles.${role}`),
+      icon: Profile,
+    }));
 
   return (
     <>
@@ -54,7 +70,7 @@ export function ContractsScreen(): ReactNode {
                 label: t(`contracts.list.filters.${value}`),
               }))}
               value={filter}
-              onChange={setFilter}
+              onChange={setChosenFilter}
             />
           </>
         }

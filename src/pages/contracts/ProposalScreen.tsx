@@ -11,7 +11,6 @@ import {
   FormError,
   FormTextField,
   Header,
-  playHaptic,
   Screen,
   SegmentedControl,
   showToast,
@@ -51,7 +50,6 @@ export function ProposalScreen({ route }: StaticScreenProps<{ contractId: string
         body: addIdempotencyKey(values),
       });
       storeContract(queryClient, data);
-      playHaptic("success");
       showToast({ title: t("contracts.proposals.sentToast") });
       guard.allowLeaving();
       navigation.goBack();

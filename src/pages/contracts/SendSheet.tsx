@@ -6,7 +6,7 @@ import { hasErrorCode } from "../../api/ApiError";
 import { getErrorMessage } from "../../api/errors";
 import { sendContractMutation } from "../../api/generated/@tanstack/react-query.gen";
 import type { ContractResponse } from "../../api/generated/types.gen";
-import { Banner, ConfirmSheet, playHaptic, showToast } from "../../components";
+import { Banner, ConfirmSheet, showToast } from "../../components";
 import { i18n } from "../../i18n";
 import { useMembership } from "../../services/session/AccountProvider";
 import { formatDate, getToday } from "../../utils";
@@ -62,7 +62,6 @@ export function SendSheet({ draft, visible, onClose, onSent }: SendSheetProps): 
     onSuccess: (contract) => {
       onClose();
       storeContract(queryClient, contract);
-      playHaptic("success");
       showToast({ title: t("contracts.send.sentToast") });
       onSent?.();
     },

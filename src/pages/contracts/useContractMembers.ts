@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import { listMembershipsOptions } from "../../api/generated/@tanstack/react-query.gen";
 import type { MemberResponse } from "../../api/generated/types.gen";
+import { useIsActiveAdmin } from "../../routes/conditions";
 import { useMembership } from "../../services/session/AccountProvider";
 
 interface ContractMembers {
@@ -13,7 +14,7 @@ interface ContractMembers {
 
 export function useContractMembers(): ContractMembers {
   const viewer = useMembership();
-  const isAdmin = viewer.active && viewer.role === "admin";
+  const isAdmin = useIsActiveAdmin();
   const { data } = useQuery({
     ...listMembershipsOptions({ query: { workplaceId: viewer.workplaceId } }),
     enabled: isAdmin,

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { CorrectionResponse } from "../../api/generated/types.gen";
 import { Row, Stack, Text } from "../../components";
-import { useMembership } from "../../services/session/AccountProvider";
+import { useIsActiveAdmin } from "../../routes/conditions";
 import { useToday } from "../../services/taps/useClock";
 import { describeProgress, STATUS_TONES } from "./correctionText";
 import { DecisionButtons } from "./DecisionButtons";
@@ -38,7 +38,7 @@ export function CorrectionDetails({ correction }: { correction: CorrectionRespon
 
 function Progress({ correction }: { correction: CorrectionResponse }): ReactNode {
   const { t } = useTranslation();
-  const { role, active } = useMembership();
+  const isAdmin = useIsActiveAdmin();
   const today = useToday();
   const { status, reviewNote, isSelfDecided } = correction;
   const isPending = status === "pending";
@@ -49,7 +49,7 @@ function Progress({ correction }: { correction: CorrectionResponse }): ReactNode
         weight={isPending ? "medium" : "semibold"}
         color={isPending ? "secondary" : STATUS_TONES[status]}
       >
-        {describeProgress(correction, today, role === "admin" && active)}
+        {describeProgress(correction, today, isAdmin)}
       </Text>
       {reviewNote && (
         <Text color="secondary">{t("corrections.progress.note", { note: reviewNote })}</Text>

@@ -56,8 +56,8 @@ export function ShiftCorrections({
   const navigation = useNavigation();
   const viewer = useMembership();
   const { id: shiftId, membershipId, date } = shift;
-  const canEndByTap =
-    !shift.end && !shift.needsCorrection && viewer.id === membershipId && viewer.active;
+  const isOwn = viewer.id === membershipId;
+  const canEndByTap = !shift.end && !shift.needsCorrection && isOwn && viewer.active;
   const isCorrectable = canFile && !shift.isVoided && !canEndByTap && !corrections.some(isPending);
   return (
     <>
@@ -71,7 +71,7 @@ export function ShiftCorrections({
         <Button
           variant={shift.needsCorrection ? "primary" : "tinted"}
           icon={Edit2}
-          label={t("corrections.request")}
+          label={t(isOwn ? "corrections.request" : "corrections.form.adminTitle")}
           onPress={() => navigation.navigate("CorrectionForm", { membershipId, date, shiftId })}
         />
       )}

@@ -127,7 +127,7 @@ describe("needs attention", () => {
     mockMembers([OWN_MEMBER, createMember({ hourlyRate: null })]);
     const { user, navigationActions } = await renderHome();
 
-    await user.press(await screen.findByText("No hourly rate yet"));
+    await user.press(await screen.findByText("Rate not set"));
 
     expect(navigationActions).toMatchObject([{ payload: { name: "RateForm" } }]);
   });
@@ -139,6 +139,17 @@ describe("new workplace", () => {
     await renderHome();
 
     expect(await screen.findByText("2 of 4 done")).toBeOnTheScreen();
+  });
+
+  it("opens the rate form of the first member without a rate", async () => {
+    mockMembers([OWN_MEMBER, createMember({ hourlyRate: null })]);
+    const { user, navigationActions } = await renderHome();
+
+    await user.press(await screen.findByText("Set hourly rates"));
+
+    expect(navigationActions).toMatchObject([
+      { payload: { name: "RateForm", params: { membershipId: "membership-2" } } },
+    ]);
   });
 
   it("hides the checklist once every step is done", async () => {

@@ -4,11 +4,11 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ExportFormat, PayrollResponse } from "../../api/generated/types.gen";
-import { ActionSheet, IconButton, showToast } from "../../components";
+import { ActionSheet, Button, IconButton, showToast } from "../../components";
 import { useDevice } from "../../device";
 import { useMembership } from "../../services/session/AccountProvider";
 import { useSession } from "../../services/session/SessionProvider";
-import { formatMonth } from "../../utils";
+import { formatDate, formatMonth } from "../../utils";
 import { shortenForFileName } from "./shortenForFileName";
 
 const FORMATS = [
@@ -16,7 +16,13 @@ const FORMATS = [
   { format: "csv", icon: DocumentText },
 ] as const;
 
-export function ExportButton({ payroll }: { payroll: PayrollResponse }): ReactNode {
+interface ExportButtonProps {
+  payroll: PayrollResponse;
+  /** A full-width button in place of the header's icon. */
+  prominent?: boolean;
+}
+
+export function ExportButton({ payroll, prominent = false }: ExportButtonProps): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useDevice();
   const { apiUrl, authHeaders } = useSession();
@@ -39,15 +45,22 @@ export function ExportButton({ payroll }: { payroll: PayrollResponse }): ReactNo
         message: t("payroll.export.failedHint"),
       }),
   });
+  const buttonProps = {
+    icon: Export,
+    busy: share.isPending,
+    onPress: () => setIsSheetVisible(true),
+  };
 
   return (
     <>
-      <IconButton
-        icon={Export}
-        label={t("payroll.export.action")}
-        busy={share.isPending}
-        onPress={() => setIsSheetVisible(true)}
-      />
+      {prominent ? (
+        <Button
+          {...buttonProps}
+          label={t("payroll.export.title", { month: formatDate(month, "month") })}
+        />
+      ) : (
+        <IconButton {...buttonProps} label={t("payroll.export.action")} />
+      )}
       <ActionSheet
         visible={isSheetVisible}
         title={t("payroll.export.title", { month: formatMonth(month) })}

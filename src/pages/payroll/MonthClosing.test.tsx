@@ -22,6 +22,12 @@ it("closes the month after a confirmation", async () => {
   expect(requests.map(({ body }) => body)).toEqual([{ month: "2026-12" }]);
 });
 
+it("offers the export as the next step of a closed month", async () => {
+  await renderPayroll({ closedAt: CLOSED_AT });
+
+  expect(getButton("Export December")).toBeOnTheScreen();
+});
+
 it("reopens the month after a confirmation", async () => {
   mockApi("POST /payroll/reopen", () => mockPayroll());
   const { user } = await renderPayroll({ closedAt: CLOSED_AT });

@@ -52,7 +52,7 @@ export function PayrollScreen({ route: { params } }: PayrollScreenProps): ReactN
         <Header
           title={t("payroll.title")}
           status={status}
-          trailing={payroll && <ExportButton payroll={payroll} />}
+          trailing={payroll && payroll.totalMinutes > 0 && <ExportButton payroll={payroll} />}
         />
       }
       query={query}
@@ -70,6 +70,7 @@ export function PayrollScreen({ route: { params } }: PayrollScreenProps): ReactN
           />
           {payroll && <MonthNotices payroll={payroll} />}
           {payroll && <MonthClosing key={month} payroll={payroll} />}
+          {payroll?.closedAt && <ExportButton prominent payroll={payroll} />}
           {payroll && previousPayroll && month === currentMonth && (
             <PreviousMonthNotice payroll={previousPayroll} onView={selectMonth} />
           )}

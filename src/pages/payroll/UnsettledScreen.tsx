@@ -4,7 +4,7 @@ import {
   CloudCross,
   Danger,
   type Icon,
-  Money,
+  Moneys,
   TickCircle,
   Timer1,
 } from "iconsax-react-nativejs";
@@ -20,7 +20,7 @@ import { usePayrollQuery } from "./usePayrollQuery";
 const APPEARANCE_BY_TYPE: Record<UnsettledType, { icon: Icon; tone: Tone }> = {
   pending_correction: { icon: Clock, tone: "info" },
   open_shift: { icon: Timer1, tone: "danger" },
-  missing_rate: { icon: Money, tone: "warning" },
+  missing_rate: { icon: Moneys, tone: "warning" },
   flagged_shift: { icon: Timer1, tone: "warning" },
   tap_conflict: { icon: Danger, tone: "warning" },
   offline_shift: { icon: CloudCross, tone: "neutral" },

@@ -19,10 +19,13 @@ export const MemberRow = memo(function MemberRow({ member, openShift }: MemberRo
   const navigation = useNavigation();
   const { id: ownId, workplace } = useMembership();
   const { displayName: name, hourlyRate, deactivatedAt } = member;
+  const isSelf = member.id === ownId;
+  // An owner often has no hourly rate. Payroll asks for one as soon as they have a shift.
+  const needsRate = hourlyRate === null && member.active && !isSelf;
 
   function getSubtitle(): string {
     if (deactivatedAt) return t("team.workers.leftOn", { date: formatDate(deactivatedAt) });
-    const role = t(member.role === "admin" ? "team.workers.admin" : "workplaces.roles.worker");
+    const role = t(`workplaces.roles.${member.role}`);
     if (hourlyRate === null) return role;
     return t("team.workers.roleAndRate", { role, rate: formatRate(hourlyRate, workplace) });
   }
@@ -30,13 +33,13 @@ export const MemberRow = memo(function MemberRow({ member, openShift }: MemberRo
   return (
     <ListRow
       leading={<Avatar name={name} tone={member.active ? undefined : "neutral"} />}
-      title={member.id === ownId ? t("team.workers.you", { name }) : name}
+      title={isSelf ? t("team.workers.you", { name }) : name}
       subtitle={getSubtitle()}
       status={
-        (openShift || hourlyRate === null) && (
+        (openShift || needsRate) && (
           <>
             {openShift && <PresencePill openShift={openShift} />}
-            {hourlyRate === null && <Pill tone="warning" label={t("team.rates.notSet")} />}
+            {needsRate && <Pill tone="warning" label={t("team.rates.notSet")} />}
           </>
         )
       }

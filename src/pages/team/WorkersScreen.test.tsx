@@ -55,6 +55,13 @@ describe("members", () => {
     expect(getButton(/Jun Lee/)).toHaveTextContent(/Working.*Rate not set/);
   });
 
+  it("does not ask an admin for their own rate", async () => {
+    mockMembers([createMember(), { ...OWN_MEMBER, hourlyRate: null }]);
+    await renderWorkers();
+
+    expect(screen.queryByText("Rate not set")).toBeNull();
+  });
+
   it("lists former members separately", async () => {
     const { user } = await renderWorkers();
     expect(screen.queryByText("José Marsh")).toBeNull();

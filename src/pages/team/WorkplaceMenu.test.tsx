@@ -51,5 +51,5 @@ it("tells the last admin to hand over first", async () => {
 
   await user.press(getButton("Leave"));
 
-  expect(await screen.findByText(/A workplace needs an administrator/)).toBeOnTheScreen();
+  expect(await screen.findByText(/A workplace needs a manager/)).toBeOnTheScreen();
 });

@@ -10,6 +10,9 @@ import { playHaptic, showToast } from "../../../components";
 import { useUploadImage } from "../../../services/media";
 import { CONTRACT_TAGS, storeContract } from "../queries";
 
+/** The server renders the PDF before it answers, which can outlast the default timeout. */
+const SIGNING_TIMEOUT_MS = 45_000;
+
 /** Signs with a PNG data URL. Call it only with the worker's consent. */
 export function useSignContract(
   contract: ContractResponse,
@@ -26,6 +29,7 @@ export function useSignContract(
         lastUpload.current = { png, key: (await uploadImage({ fileUri: png })).key };
       }
       const { data } = await signContract({
+        timeout: SIGNING_TIMEOUT_MS,
         path: { contractId: contract.id },
         body: {
           signatureKey: lastUpload.current.key,
@@ -37,7 +41,6 @@ export function useSignContract(
     },
     onSuccess: (signedContract) => {
       storeContract(queryClient, signedContract);
-      playHaptic("success");
       showToast({
         title: t("contracts.signature.signedToast"),
         message: t("contracts.signature.signedToastMessage"),

@@ -1,9 +1,7 @@
-import { useQueryClient } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ApiError } from "../../../api/ApiError";
-import { createCorrection } from "../../../api/generated/sdk.gen";
 import {
   Card,
   Divider,
@@ -18,13 +16,12 @@ import {
   useUnsavedChanges,
 } from "../../../components";
 import { useIdempotencyKey } from "../../../hooks/useIdempotencyKey";
-import { useMembership } from "../../../services/session/AccountProvider";
-import { storeCorrection } from "../queries";
 import { DurationRow } from "./DurationRow";
 import type { CorrectionFormParams, Prefill } from "./prefill";
 import { ReasonCard } from "./ReasonCard";
 import { RecordSummary } from "./RecordSummary";
 import { SideFields } from "./SideFields";
+import { useFileCorrection } from "./useFileCorrection";
 import { usePreviewQuery } from "./usePreviewQuery";
 import { buildProposal, CORRECTION_SCHEMA, createInitialValues, hasRequiredTimes } from "./values";
 
@@ -34,6 +31,8 @@ interface CorrectionFormProps {
   header: ReactNode;
   params: CorrectionFormParams;
   initialPrefill: Prefill;
+  /** Submitting also approves the request. */
+  shouldApprove: boolean;
   onOpenDay: (date: string) => void;
 }
 
@@ -41,11 +40,11 @@ export function CorrectionForm({
   header,
   params,
   initialPrefill,
+  shouldApprove,
   onOpenDay,
 }: CorrectionFormProps): ReactNode {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
-  const { workplaceId } = useMembership();
+  const fileCorrection = useFileCorrection(shouldApprove);
   const addIdempotencyKey = useIdempotencyKey();
   // A refetch of the records must not change what the typed values refer to.
   const [prefill] = useState(initialPrefill);
@@ -62,9 +61,7 @@ export function CorrectionForm({
         conflictIds: values.type === "void" ? [] : prefill.conflicts.map(({ id }) => id),
       });
       try {
-        const { data: correction } = await createCorrection({ body });
-        storeCorrection(queryClient, workplaceId, correction);
-        showToast({ title: t("corrections.form.sent") });
+        const correction = await fileCorrection(body);
         guard.allowLeaving();
         onOpenDay(correction.date);
       } catch (error) {
@@ -90,7 +87,10 @@ export function CorrectionForm({
       footer={
         <>
           <FormError form={form} />
-          <SubmitButton form={form} label={t("corrections.form.submit")} />
+          <SubmitButton
+            form={form}
+            label={t(shouldApprove ? "corrections.form.adminSubmit" : "corrections.form.submit")}
+          />
         </>
       }
     >

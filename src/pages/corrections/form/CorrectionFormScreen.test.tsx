@@ -195,3 +195,35 @@ it("says when the shift is no longer in the month", async () => {
 
   expect(await screen.findByText("This record has changed")).toBeOnTheScreen();
 });
+
+describe("an admin's correction for another member", () => {
+  const params = { membershipId: "membership-2", shiftId: SHIFT.id };
+
+  async function saveAndApprove() {
+    const { user } = await renderForm(params);
+    await enterText("Reason", "They opened the shop.");
+    await user.press(getButton("Save and approve"));
+  }
+
+  it("is approved when it is saved", async () => {
+    mockApi("POST /corrections/:id/decide", createCorrection({ status: "approved" }));
+
+    await saveAndApprove();
+
+    expect(await screen.findByText("Correction approved")).toBeOnTheScreen();
+  });
+
+  it("is reported as saved when only the approval fails", async () => {
+    mockApi("POST /corrections/:id/decide", createNetworkError());
+
+    await saveAndApprove();
+
+    expect(await screen.findByText("Saved, but not approved yet")).toBeOnTheScreen();
+  });
+
+  it("is only a request in a closed month", async () => {
+    await renderForm(params, { isClosed: true });
+
+    expect(getButton("Send request")).toBeOnTheScreen();
+  });
+});

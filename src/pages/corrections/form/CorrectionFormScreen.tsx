@@ -27,18 +27,20 @@ export function CorrectionFormScreen({
   }
 
   const dateLabel = formatDate(date, "weekdayMedium");
+  const editTitle = t(isOwn ? "corrections.request" : "corrections.form.adminTitle");
   const header = (
     <Header
-      title={t(prefill?.shift === null ? "corrections.addMissed" : "corrections.request")}
+      title={prefill?.shift === null ? t("corrections.addMissed") : editTitle}
       status={isOwn || !records ? dateLabel : `${records.displayName} · ${dateLabel}`}
     />
   );
-  if (prefill) {
+  if (records && prefill) {
     return (
       <CorrectionForm
         header={header}
         params={params}
         initialPrefill={prefill}
+        shouldApprove={!isOwn && !records.isClosed}
         onOpenDay={openDay}
       />
     );

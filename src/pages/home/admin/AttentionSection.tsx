@@ -58,7 +58,7 @@ export function AttentionSection(): ReactNode {
             icon={Moneys}
             tone="warning"
             title={displayName}
-            subtitle={t("team.home.missingRate")}
+            subtitle={t("team.rates.notSet")}
             onPress={() => navigation.navigate("RateForm", { membershipId: id })}
           />
         ))}

@@ -31,12 +31,18 @@ function useInviteStep(): SetupStep {
 function useRatesStep(): SetupStep {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const colleagues = useColleagues();
+  const memberWithoutRate = colleagues?.find((member) => member.hourlyRate === null);
   return {
     icon: Moneys,
     title: t("team.checklist.rates.title"),
     description: t("team.checklist.rates.description"),
-    isDone: useColleagues()?.some((member) => member.hourlyRate !== null),
-    onPress: () => navigation.navigate("Tabs", { screen: "Workers" }),
+    // One rate completes the step, so that a later hire does not bring the checklist back.
+    isDone: colleagues?.some((member) => member.hourlyRate !== null),
+    onPress: () =>
+      memberWithoutRate
+        ? navigation.navigate("RateForm", { membershipId: memberWithoutRate.id })
+        : navigation.navigate("Tabs", { screen: "Workers" }),
   };
 }
 

@@ -11,7 +11,7 @@ const SHIFT_TEXT = "Jan 13, 09:10 – 12:30";
 it.each([
   ["member_joined", {}, { role: "worker" }, ["Worker"]],
   ["member_left", {}, {}, []],
-  ["role_changed", { role: "worker" }, { role: "admin" }, ["Worker → Administrator"]],
+  ["role_changed", { role: "worker" }, { role: "admin" }, ["Worker → Manager"]],
   [
     "rate_set",
     { hourlyRate: 1850 },
@@ -60,7 +60,7 @@ it("marks a backdated rate that a sole admin set for themselves", async () => {
   await renderHistory("membership-1");
 
   expect(await screen.findByText("Backdated")).toBeOnTheScreen();
-  expect(screen.getByText("Own decision as sole admin")).toBeOnTheScreen();
+  expect(screen.getByText("Own decision as the only manager")).toBeOnTheScreen();
 });
 
 it("loads older entries of the workplace at the end of the list", async () => {

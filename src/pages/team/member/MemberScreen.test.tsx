@@ -51,19 +51,19 @@ it("leaves an admin's own rate to another admin", async () => {
   mockMembers([OWN_MEMBER, createMember({ role: "admin" })]);
   await renderMember(OWN_MEMBER.id);
 
-  expect(await screen.findByText("Another administrator sets your rate.")).toBeOnTheScreen();
+  expect(await screen.findByText("Another manager sets your rate.")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /rate/ })).toBeNull();
 });
 
 it("promotes only after a confirmation", async () => {
   const requests = mockApi("PATCH /memberships/:id", createMember({ role: "admin" }));
   const { user } = await renderMember();
-  await user.press(getButton("Make administrator"));
+  await user.press(getButton("Make manager"));
   expect(requests).toHaveLength(0);
 
-  await user.press(getButton("Yes, make administrator"));
+  await user.press(getButton("Yes, make manager"));
 
-  expect(await screen.findByText("Jun Lee is now an administrator")).toBeOnTheScreen();
+  expect(await screen.findByText("Jun Lee is now a manager")).toBeOnTheScreen();
   expect(requests).toMatchObject([{ body: { role: "admin" } }]);
 });
 

@@ -1,11 +1,10 @@
-import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
-import { Calendar } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { invalidateTags } from "../../../api/queryClient";
-import { Header, MenuRow, QueryState, RowGroup, Screen, SkeletonCards } from "../../../components";
+import { Header, QueryState, RowGroup, Screen, SkeletonCards } from "../../../components";
 import { MemberContractsRow } from "../../contracts/MemberContractsRow";
 import { MemberDocumentsRow } from "../../documents/MemberDocumentsRow";
 import { RecentHistory } from "../history/RecentHistory";
@@ -13,11 +12,13 @@ import { useMemberQuery } from "../queries";
 import { RateCard } from "../rates/RateCard";
 import { AccessSection } from "./AccessSection";
 import { ProfileCard } from "./ProfileCard";
+import { RecordsRow } from "./RecordsRow";
+
+const MEMBER_TAGS = ["memberships", "attendance", "contracts", "documents"];
 
 export function MemberScreen({ route }: StaticScreenProps<{ membershipId: string }>): ReactNode {
   const { membershipId } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const query = useMemberQuery(membershipId);
   const { data } = query;
@@ -30,18 +31,14 @@ export function MemberScreen({ route }: StaticScreenProps<{ membershipId: string
           status={data && t(`workplaces.roles.${data.active ? data.role : "former"}`)}
         />
       }
-      onRefresh={() => invalidateTags(queryClient, ["memberships", "attendance"])}
+      onRefresh={() => invalidateTags(queryClient, MEMBER_TAGS)}
     >
-      <QueryState query={query} skeleton={<SkeletonCards heights={[160, 150, 120]} />}>
+      <QueryState query={query} skeleton={<SkeletonCards heights={[160, 200, 150]} />}>
         {(member) => (
           <>
             <ProfileCard member={member} />
             <RowGroup>
-              <MenuRow
-                icon={Calendar}
-                label={t("team.member.records")}
-                onPress={() => navigation.navigate("MemberRecords", { membershipId })}
-              />
+              <RecordsRow membershipId={membershipId} />
               <MemberContractsRow membershipId={membershipId} />
               <MemberDocumentsRow membershipId={membershipId} />
             </RowGroup>

@@ -7,6 +7,7 @@ import { object } from "yup";
 
 import { setRateMutation } from "../../../api/generated/@tanstack/react-query.gen";
 import {
+  Avatar,
   Banner,
   Card,
   ConfirmSheet,
@@ -14,6 +15,7 @@ import {
   FormError,
   FormTextField,
   Header,
+  ListRow,
   Screen,
   showToast,
   SubmitButton,
@@ -73,7 +75,7 @@ export function RateFormScreen({ route }: StaticScreenProps<{ membershipId: stri
 
   return (
     <Screen
-      header={<Header title={t("team.rates.title")} status={member?.displayName} />}
+      header={<Header title={t("team.rates.title")} />}
       footer={
         <>
           <FormError form={form} />
@@ -81,6 +83,17 @@ export function RateFormScreen({ route }: StaticScreenProps<{ membershipId: stri
         </>
       }
     >
+      {member && (
+        <ListRow
+          leading={<Avatar name={member.displayName} />}
+          title={member.displayName}
+          subtitle={
+            currentRate
+              ? t("team.rates.form.currentHint", { amount: formatMoney(currentRate, workplace) })
+              : t("team.rates.notSet")
+          }
+        />
+      )}
       <Card gap="lg">
         <FormTextField
           form={form}
@@ -88,11 +101,6 @@ export function RateFormScreen({ route }: StaticScreenProps<{ membershipId: stri
           label={t("team.rates.form.amount")}
           prefix={getCurrencySymbol(workplace)}
           suffix={t("team.rates.form.suffix")}
-          hint={
-            currentRate
-              ? t("team.rates.form.currentHint", { amount: formatMoney(currentRate, workplace) })
-              : undefined
-          }
           inputMode={workplace.currencyDigits > 0 ? "decimal" : "numeric"}
           autoFocus
         />
