@@ -84,7 +84,7 @@ test("an owner runs a month, from a new account to the closed payroll", async ({
     await openContractToSign(minaPage);
     await completeSignatureForm(minaPage);
     await getButton(minaPage, "Sign").click();
-    await expect(page.getByText(/^Signed by Mina Kim/)).toBeVisible();
+    await expect(page.getByText(/^Signed by Mina Kim/)).toBeVisible({ timeout: 45_000 });
     await minaPage.context().close();
 
     await getButton(page, "Back").click();

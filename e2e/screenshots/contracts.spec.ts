@@ -53,7 +53,7 @@ test("a workplace without contracts", async ({ accounts, openApp }) => {
   await accounts.createWorker(admin);
   const page = await openApp(admin);
   await openWorkplaceContracts(page);
-  await expect(page.getByText("Nothing waiting to be signed")).toBeVisible();
+  await expect(page.getByText("No contract yet")).toBeVisible();
   await capture(page, "contracts/admin-empty");
 
   await getButton(page, "New contract").click();

@@ -141,7 +141,7 @@ export const team = {
     form: {
       amount: "Tarifa nueva",
       suffix: "por hora",
-      currentHint: "Ahora es de {{amount}} por hora.",
+      currentHint: "Ahora es de {{amount}} por hora",
       effectiveDate: "Se aplica desde",
       dateHint: "Los turnos anteriores a esta fecha conservan su tarifa.",
       firstRateHint: "La primera tarifa también cubre los turnos anteriores.",

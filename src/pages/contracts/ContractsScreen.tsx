@@ -31,10 +31,10 @@ const STATUSES_BY_FILTER: Record<Filter, ContractStatus[]> = {
 const MIN_SEARCHABLE_MEMBER_COUNT = 10;
 
 /** The first filter that has contracts, so that the screen does not open on an empty list. */
-function getDefaultFilter(summary: ContractSummaryResponse | undefined): Filter {
-  if (!summary || summary.awaitingCount > 0) return "awaiting";
+function findPopulatedFilter(summary: ContractSummaryResponse): Filter | null {
+  if (summary.awaitingCount > 0) return "awaiting";
   if (summary.draftCount > 0) return "drafts";
-  return summary.signedCount > 0 ? "signed" : "awaiting";
+  return summary.signedCount > 0 ? "signed" : null;
 }
 
 /** The workplace's contracts by status, for admins. */
@@ -44,7 +44,9 @@ export function ContractsScreen(): ReactNode {
   const { id: ownId } = useMembership();
   const summary = useContractSummary();
   const [chosenFilter, setChosenFilter] = useState<Filter | null>(null);
-  const filter = chosenFilter ?? getDefaultFilter(summary);
+  const populatedFilter = summary && findPopulatedFilter(summary);
+  const filter = chosenFilter ?? populatedFilter ?? "awaiting";
+  const emptyKey = filter === "awaiting" && populatedFilter === null ? "member" : filter;
   const [isChoosingMember, setIsChoosingMember] = useState(false);
   const query = useContractsQuery({ status: STATUSES_BY_FILTER[filter] });
   const { members, canManage } = useContractMembers();
@@ -81,8 +83,8 @@ export function ContractsScreen(): ReactNode {
         empty={
           <EmptyState
             icon={DocumentText}
-            title={t(`contracts.list.empty.${filter}.title`)}
-            message={t(`contracts.list.empty.${filter}.message`)}
+            title={t(`contracts.list.empty.${emptyKey}.title`)}
+            message={t(`contracts.list.empty.${emptyKey}.message`)}
           />
         }
         footer={

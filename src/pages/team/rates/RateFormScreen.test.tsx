@@ -19,7 +19,7 @@ async function fillForm(amount: string, effectiveDate?: string) {
     <RateFormScreen route={{ params: { membershipId: "membership-2" } }} />,
     { me: createAdminMe() },
   );
-  await screen.findByText("Currently $19.00 per hour.");
+  await screen.findByText("Currently $19.00 per hour");
   await enterText("New rate", amount);
   if (effectiveDate) {
     await user.press(getButton(/Takes effect on/));
