@@ -140,7 +140,7 @@ test("an owner runs a month, from a new account to the closed payroll", async ({
 
     await getButton(page, "Review").click();
     await getButton(page, /^Tom Novak Open shift/).click();
-    await getButton(page, "Correct a shift").click();
+    await getButton(page, "Correct shift").click();
     await pickDateTime(getPickerField(page, "Start time"), "08:00");
     await pickDateTime(getPickerField(page, "End time"), "12:00");
     await saveAndApprove(page, "Tom left at noon.");

@@ -31,6 +31,7 @@ export const corrections = {
     original: "Original",
     proposed: "Proposed",
     noRecord: "No record",
+    neverEnded: "{{time}}, no end",
     noShift: "No shift",
     more: "{{duration}} more",
     less: "{{duration}} less",
@@ -128,7 +129,7 @@ export const corrections = {
     },
     submit: "Send request",
     sent: "Request sent",
-    adminTitle: "Correct a shift",
+    adminTitle: "Correct shift",
     adminSubmit: "Save and approve",
     notApproved: "Saved, but not approved yet",
     notRecorded: {

@@ -31,6 +31,7 @@ export const corrections = {
     original: "Original",
     proposed: "Propuesto",
     noRecord: "Sin registro",
+    neverEnded: "{{time}}, sin salida",
     noShift: "Sin turno",
     more: "{{duration}} más",
     less: "{{duration}} menos",
@@ -134,7 +135,7 @@ export const corrections = {
     },
     submit: "Enviar solicitud",
     sent: "Solicitud enviada",
-    adminTitle: "Corregir un turno",
+    adminTitle: "Corregir turno",
     adminSubmit: "Guardar y aprobar",
     notApproved: "Guardada, pero aún sin aprobar",
     notRecorded: {

@@ -39,7 +39,6 @@ export const team = {
     title: "Código de invitación",
     expires: "Válido hasta el {{time}}",
     expired: "Vencido",
-    expiredMessage: "Genera un código nuevo para invitar a más personas.",
     copy: "Copiar",
     copyLabel: "Copiar código de invitación",
     copied: "Código copiado",

@@ -24,6 +24,7 @@ export const corrections = {
     original: "기존",
     proposed: "요청",
     noRecord: "기록 없음",
+    neverEnded: "{{time}}, 퇴근 없음",
     noShift: "근무 없음",
     more: "{{duration}} 증가",
     less: "{{duration}} 감소",

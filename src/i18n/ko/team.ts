@@ -36,7 +36,6 @@ export const team = {
     title: "초대 코드",
     expires: "{{time}}까지 유효",
     expired: "만료됨",
-    expiredMessage: "더 초대하려면 새 코드를 받아 주세요.",
     copy: "복사",
     copyLabel: "초대 코드 복사",
     copied: "초대 코드를 복사했어요",

@@ -5,7 +5,7 @@ import type { CorrectionResponse } from "../../api/generated/types.gen";
 import { Row, Stack, Text } from "../../components";
 import { useIsActiveAdmin } from "../../routes/conditions";
 import { useToday } from "../../services/taps/useClock";
-import { describeProgress, STATUS_TONES } from "./correctionText";
+import { describeProgress, isOriginalEndObsolete, STATUS_TONES } from "./correctionText";
 import { DecisionButtons } from "./DecisionButtons";
 import { TimeComparison } from "./TimeComparison";
 import { WithdrawLink } from "./WithdrawLink";
@@ -23,7 +23,9 @@ export function CorrectionDetails({ correction }: { correction: CorrectionRespon
         {requestedBy !== membershipId && (
           <Text variant="meta">{t("corrections.progress.filedBy", { name })}</Text>
         )}
-        {correction.wasShiftOpen && <Text variant="meta">{t("corrections.times.wasOpen")}</Text>}
+        {correction.wasShiftOpen && !isOriginalEndObsolete(correction) && (
+          <Text variant="meta">{t("corrections.times.wasOpen")}</Text>
+        )}
       </Stack>
       {canDecide && <DecisionButtons correction={correction} />}
       {(!canDecide || canWithdraw) && (

@@ -41,6 +41,18 @@ it("shows the original beside the proposed times, with the difference", async ()
   ).toBeOnTheScreen();
 });
 
+it("compares an approved open shift with no end, not with the time of filing", async () => {
+  const openShift = { wasShiftOpen: true, originalEnd: createTime("17:20", 19) };
+  const { user } = await renderList([
+    createCorrection({ ...DECISION, ...openShift, status: "approved", differenceMinutes: -8920 }),
+  ]);
+
+  await user.press(screen.getByRole("tab", { name: "Decided" }));
+
+  expect(await screen.findByText("09:10, no end")).toBeOnTheScreen();
+  expect(screen.getByText("+3h30m")).toBeOnTheScreen();
+});
+
 it("adds the dates when a request moves the shift to another day", async () => {
   const times = { proposedStart: createTime("09:10", 12), proposedEnd: createTime("12:30", 12) };
   await renderList([createCorrection(times)]);

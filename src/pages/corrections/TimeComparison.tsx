@@ -5,18 +5,25 @@ import { StyleSheet } from "react-native";
 import type { CorrectionResponse } from "../../api/generated/types.gen";
 import { Card, Pill, Row, Stack, Text } from "../../components";
 import { spacing } from "../../theme";
-import { formatDate, formatSignedDuration } from "../../utils";
+import { countMinutesBetween, formatDate, formatSignedDuration } from "../../utils";
 import {
   formatOriginalTimes,
   formatProposedTimes,
   formatSpokenDifference,
   isDateChanged,
+  isOriginalEndObsolete,
 } from "./correctionText";
 
 /** The original times beside the proposed ones, with the difference in minutes. */
 export function TimeComparison({ correction }: { correction: CorrectionResponse }): ReactNode {
   const { t } = useTranslation();
-  const { originalStart, proposedStart, differenceMinutes, status } = correction;
+  const { originalStart, proposedStart, proposedEnd, status } = correction;
+  const proposedMinutes =
+    proposedStart && proposedEnd ? countMinutesBetween(proposedStart, proposedEnd) : 0;
+  // An open shift had no minutes in any total.
+  const differenceMinutes = isOriginalEndObsolete(correction)
+    ? proposedMinutes
+    : correction.differenceMinutes;
   const isDeclined = status === "rejected" || status === "withdrawn";
 
   function addDate(times: string, start: string | null): string {

@@ -22,8 +22,17 @@ export const STATUS_TONES: Record<CorrectionStatus, Tone> = {
   withdrawn: "neutral",
 };
 
-export function formatOriginalTimes({ originalStart, originalEnd }: CorrectionResponse): string {
+/** Filing ends an open shift at that moment. After approval, that interim end means nothing. */
+export function isOriginalEndObsolete({ wasShiftOpen, status }: CorrectionResponse): boolean {
+  return wasShiftOpen && status === "approved";
+}
+
+export function formatOriginalTimes(correction: CorrectionResponse): string {
+  const { originalStart, originalEnd } = correction;
   if (!originalStart || !originalEnd) return i18n.t("corrections.times.noRecord");
+  if (isOriginalEndObsolete(correction)) {
+    return i18n.t("corrections.times.neverEnded", { time: formatTime(originalStart) });
+  }
   return formatTimeRange(originalStart, originalEnd);
 }
 

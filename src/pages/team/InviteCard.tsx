@@ -12,6 +12,7 @@ import {
   ButtonRow,
   Card,
   ConfirmSheet,
+  FieldError,
   IconButton,
   Row,
   showToast,
@@ -57,26 +58,22 @@ export function InviteCard(): ReactNode {
 
   if (isExpired) {
     return (
-      <Card>
-        <Stack gap="xs">
-          <Text variant="meta">{t("team.invite.title")}</Text>
-          <Text variant="heading">{t("team.invite.expired")}</Text>
-          <Text
-            variant="meta"
-            color={regenerationError ? "danger" : "secondary"}
-            aria-live="polite"
-          >
-            {regenerationError ?? t("team.invite.expiredMessage")}
-          </Text>
-        </Stack>
-        <Button
-          compact
-          variant="tinted"
-          icon={Refresh2}
-          label={t("team.invite.regenerate")}
-          busy={regeneration.isPending}
-          onPress={regenerateCode}
-        />
+      <Card gap="sm">
+        <Row wrap justify="space-between">
+          <Stack gap="none">
+            <Text variant="meta">{t("team.invite.title")}</Text>
+            <Text variant="heading">{t("team.invite.expired")}</Text>
+          </Stack>
+          <Button
+            compact
+            variant="tinted"
+            icon={Refresh2}
+            label={t("team.invite.regenerate")}
+            busy={regeneration.isPending}
+            onPress={regenerateCode}
+          />
+        </Row>
+        {regenerationError && <FieldError message={regenerationError} />}
       </Card>
     );
   }

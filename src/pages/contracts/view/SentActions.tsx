@@ -42,6 +42,7 @@ export function SentActions({ contract, canCreateVersion }: SentActionsProps): R
         )}
         {canCreateVersion && (
           <Button
+            variant={contract.status === "signed" ? "tinted" : "primary"}
             label={t("contracts.newVersion")}
             onPress={() => navigation.navigate("NewContract", { membershipId })}
           />
