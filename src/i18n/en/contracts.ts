@@ -127,7 +127,7 @@ export const contracts = {
     terms: "Terms",
     parties: "Names on the contract",
     startDate: "Start date",
-    startDateHint: "Once signed, the wage is their hourly rate from this date.",
+    startDateHint: "Once signed, it sets their rate from this date.",
     endDate: "End date",
     dutiesPlaceholder: "The role and what it involves",
     specialTermsTitle: "Special terms · {{termCount}} of {{maxCount}}",

@@ -14,6 +14,7 @@ export const team = {
     nobodyWorkingMessage: "They appear here when they start.",
     off: "Off · {{count}}",
     showAll: "Show all {{count}}",
+    showMore: "Show more",
     showFewer: "Show fewer",
     rosterRow: "{{name}}, {{detail}}, {{status}}",
     yourTime: "Your time",

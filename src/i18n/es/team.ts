@@ -14,6 +14,7 @@ export const team = {
     nobodyWorkingMessage: "Aparecerán aquí en cuanto marquen la entrada.",
     off: "Fuera de turno · {{count}}",
     showAll: "Ver todo ({{count}})",
+    showMore: "Ver más",
     showFewer: "Ver menos",
     rosterRow: "{{name}}, {{detail}}, {{status}}",
     yourTime: "Tu tiempo",

@@ -14,6 +14,7 @@ export const team = {
     nobodyWorkingMessage: "출근하면 바로 여기에 표시돼요.",
     off: "근무 중 아님 · {{count}}명",
     showAll: "{{count}}명 모두 보기",
+    showMore: "더 보기",
     showFewer: "접기",
     rosterRow: "{{name}}, {{detail}}, {{status}}",
     yourTime: "내 출퇴근",

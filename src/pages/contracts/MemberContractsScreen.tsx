@@ -18,8 +18,8 @@ export function MemberContractsScreen({ route }: Props): ReactNode {
   const query = useContractsQuery({ membershipId });
   const { members, canManage } = useContractMembers();
   const member = members.find(({ id }) => id === membershipId);
-  const hasDraft = query.data?.some(({ status }) => status === "draft");
-  const canCreate = member?.active && canManage(membershipId) && !hasDraft;
+  const isWithoutDraft = query.data?.every(({ status }) => status !== "draft");
+  const canCreate = member?.active && canManage(membershipId) && isWithoutDraft;
   const emptyKey = member?.active === false ? "former" : canCreate ? "member" : "own";
 
   return (

@@ -3,8 +3,9 @@ import { Clock, TickCircle } from "iconsax-react-nativejs";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, Header, ListScreen, SegmentedControl, SkeletonCards } from "../../components";
+import { EmptyState, Header, ListScreen, SegmentedControl } from "../../components";
 import { CorrectionCard } from "./CorrectionCard";
+import { CorrectionsSkeleton } from "./CorrectionsSkeleton";
 import { type CorrectionFilter, useCorrectionsQuery } from "./queries";
 
 const FILTERS = ["pending", "decided"] as const;
@@ -66,7 +67,7 @@ export function CorrectionsScreen(): ReactNode {
       items={queries[filter].data?.items}
       getKey={(correction) => correction.id}
       renderItem={(correction) => <CorrectionCard correction={correction} />}
-      skeleton={<SkeletonCards heights={[244, 244]} />}
+      skeleton={<CorrectionsSkeleton />}
       empty={emptyState}
     />
   );

@@ -23,6 +23,14 @@ const NO_CONTRACTS = { draftCount: 0, awaitingCount: 0, proposedCount: 0, signed
 const renderHome = () => renderScreen(<AdminHomeScreen />, { me: createAdminMe() });
 const workingMember = createRosterMember({ openShift: createRosterShift() });
 
+function mockWorkingMembers(count: number) {
+  const members = Array.from({ length: count }, (_, index) => ({
+    ...workingMember,
+    membershipId: `membership-${index + 10}`,
+  }));
+  mockRoster({ members });
+}
+
 beforeEach(() => {
   mockMembers([OWN_MEMBER, createMember()]);
   mockRoster({ members: [workingMember] });
@@ -62,17 +70,22 @@ describe("roster", () => {
   });
 
   it("collapses a long roster until Show all is pressed", async () => {
-    const members = Array.from({ length: 12 }, (_, index) => ({
-      ...workingMember,
-      membershipId: `membership-${index + 10}`,
-    }));
-    mockRoster({ members });
+    mockWorkingMembers(12);
     const { user } = await renderHome();
     expect(await screen.findAllByText("3h35m")).toHaveLength(7);
 
     await user.press(getButton("Show all 12"));
 
     expect(screen.getAllByText("3h35m")).toHaveLength(12);
+  });
+
+  it("expands the roster of a large team by 30 rows at a time", async () => {
+    mockWorkingMembers(200);
+    const { user } = await renderHome();
+
+    await user.press(await screen.findByText("Show more"));
+
+    expect(screen.getAllByText("3h35m")).toHaveLength(37);
   });
 
   it("does not show a failed load as an empty roster", async () => {

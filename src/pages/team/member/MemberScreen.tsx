@@ -4,7 +4,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { invalidateTags } from "../../../api/queryClient";
-import { Header, QueryState, RowGroup, Screen, SkeletonCards } from "../../../components";
+import {
+  Header,
+  QueryState,
+  RowGroup,
+  Screen,
+  SkeletonCards,
+  SkeletonRows,
+} from "../../../components";
 import { MemberContractsRow } from "../../contracts/MemberContractsRow";
 import { MemberDocumentsRow } from "../../documents/MemberDocumentsRow";
 import { RecentHistory } from "../history/RecentHistory";
@@ -33,7 +40,16 @@ export function MemberScreen({ route }: StaticScreenProps<{ membershipId: string
       }
       onRefresh={() => invalidateTags(queryClient, MEMBER_TAGS)}
     >
-      <QueryState query={query} skeleton={<SkeletonCards heights={[160, 200, 150]} />}>
+      <QueryState
+        query={query}
+        skeleton={
+          <>
+            <SkeletonRows count={1} />
+            <SkeletonRows grouped count={3} />
+            <SkeletonCards heights={[150]} />
+          </>
+        }
+      >
         {(member) => (
           <>
             <ProfileCard member={member} />
