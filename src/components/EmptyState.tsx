@@ -1,8 +1,8 @@
 import type { Icon } from "iconsax-react-nativejs";
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 
-import { spacing, type Tone } from "../theme";
+import { createStyles, radii, spacing, type Tone } from "../theme";
 import { Button, type ButtonProps } from "./Button";
 import { IconTile } from "./IconTile";
 import { Stack } from "./Stack";
@@ -25,9 +25,12 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactNode {
+  const styles = useStyles();
   return (
     <Stack gap="lg" align="center" justify="center" style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={64} />
+      <View style={styles.ring}>
+        <IconTile icon={icon} tone={tone} size={64} />
+      </View>
       <Stack gap="xs" style={styles.labels}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -42,8 +45,15 @@ export function EmptyState({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  // Sets the tint off from the page's glow. Inside a card it is invisible.
+  ring: {
+    margin: -spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
   container: { flexGrow: 1, paddingVertical: spacing.xl },
   labels: { width: "100%", maxWidth: 300 },
   action: { minWidth: 132, maxWidth: "100%" },
-});
+}));

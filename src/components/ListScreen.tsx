@@ -12,6 +12,7 @@ import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
 import { SkeletonRows } from "./Skeleton";
 import { Stack } from "./Stack";
 import { useScreenScrollProps, type RefreshHandler } from "./useScreenScrollProps";
+import { useScrollEdges } from "./useScrollEdges";
 
 /** A plain query, or an infinite one, whose next page loads near the end of the list. */
 interface ListQuery extends QueryLike<unknown> {
@@ -55,6 +56,7 @@ export function ListScreen<Item>({
   ...frameProps
 }: ListScreenProps<Item>): ReactNode {
   const scrollProps = useScreenScrollProps(Boolean(frameProps.footer), onRefresh);
+  const [edges, edgeProps] = useScrollEdges();
 
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
     if (!grouped)
@@ -72,10 +74,11 @@ export function ListScreen<Item>({
   }
 
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame {...frameProps} edges={edges}>
       <Reveal style={styles.fill}>
         <FlatList
           {...scrollProps}
+          {...edgeProps}
           data={items}
           keyExtractor={getKey}
           renderItem={renderRow}

@@ -1,16 +1,17 @@
-import { useState, type ReactNode } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
-
-import { spacing } from "../theme";
-import { Reveal } from "./Reveal";
 import {
-  ScreenFooter,
-  ScreenLayout,
-  useBottomClearance,
-  type ScreenFrameProps,
-} from "./ScreenFrame";
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
+
+import { spacing, useTheme } from "../theme";
+import { Reveal } from "./Reveal";
+import { ScreenFooter, ScreenLayout, type ScreenFrameProps } from "./ScreenFrame";
+import { useKeyboardOverlap } from "./screenMetrics";
 import { useScreenScrollProps, type RefreshHandler } from "./useScreenScrollProps";
+import { useScrollEdges } from "./useScrollEdges";
 
 export interface ScreenProps extends ScreenFrameProps {
   /** Enables pull to refresh. The spinner shows until the promise settles. */
@@ -32,27 +33,45 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const scrollProps = useScreenScrollProps(Boolean(footer), onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
-  // The keyboard covers the footer's bottom clearance, except for one gap.
-  const coveredHeight = useBottomClearance() - spacing.md;
+  const [edges, edgeProps] = useScrollEdges();
+  const keyboardOverlap = useKeyboardOverlap();
 
   return (
-    <ScreenLayout {...layoutProps}>
+    <ScreenLayout {...layoutProps} edges={edges}>
       <KeyboardAwareScrollView
         {...scrollProps}
+        {...edgeProps}
         scrollEnabled={scrollEnabled}
-        bottomOffset={CARET_CLEARANCE + (footer ? footerHeight - coveredHeight : 0)}
+        bottomOffset={CARET_CLEARANCE + (footer ? footerHeight - keyboardOverlap : 0)}
       >
         <Reveal style={styles.content}>{children}</Reveal>
       </KeyboardAwareScrollView>
       {footer ? (
-        <KeyboardStickyView
-          offset={{ opened: coveredHeight }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        >
-          <ScreenFooter>{footer}</ScreenFooter>
-        </KeyboardStickyView>
+        <StickyFooter hasContentBelow={edges.hasContentBelow} onHeightChange={setFooterHeight}>
+          {footer}
+        </StickyFooter>
       ) : null}
     </ScreenLayout>
+  );
+}
+
+interface StickyFooterProps extends PropsWithChildren {
+  hasContentBelow: boolean;
+  onHeightChange: (height: number) => void;
+}
+
+/** Rises with the keyboard. It then lies over the content, and needs a background. */
+function StickyFooter({ hasContentBelow, onHeightChange, children }: StickyFooterProps): ReactNode {
+  const { colors } = useTheme();
+  const isRaised = useKeyboardState(({ isVisible }) => isVisible);
+  return (
+    <KeyboardStickyView
+      offset={{ opened: useKeyboardOverlap() }}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      style={isRaised && { backgroundColor: colors.background }}
+    >
+      <ScreenFooter hasEdgeLine={hasContentBelow || isRaised}>{children}</ScreenFooter>
+    </KeyboardStickyView>
   );
 }
 

@@ -1,13 +1,14 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext, type PropsWithChildren, type ReactNode } from "react";
+import { type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useIsOnline } from "../hooks/useIsOnline";
-import { sizes, spacing } from "../theme";
+import { spacing, useTheme } from "../theme";
 import { Backdrop } from "./Backdrop";
 import { OfflineBanner } from "./OfflineBanner";
+import { screenStyles, useBottomClearance, useKeyboardOverlap } from "./screenMetrics";
+import type { ScrollEdges } from "./useScrollEdges";
 
 export interface ScreenFrameProps extends PropsWithChildren {
   /** Pinned above the content: a `Header`, and any control that must stay visible. */
@@ -18,23 +19,24 @@ export interface ScreenFrameProps extends PropsWithChildren {
   offlineBanner?: boolean;
 }
 
-/** The distance from the bottom edge of the window to the tab bar, a footer or a sheet's content. */
-export function useBottomInset(): number {
-  return Math.max(useSafeAreaInsets().bottom, spacing.lg);
+interface EdgeProps {
+  /** Draws a line under the header and above the footer where they cut off content. */
+  edges?: ScrollEdges;
 }
 
-/** The space that the end of a screen keeps clear of the home indicator and the tab bar. */
-export function useBottomClearance(): number {
-  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  return useBottomInset() + (isInTabs ? sizes.tabBar + spacing.md : 0);
+/** Marks the edge at which scrolled content is cut off. It takes up no space. */
+function EdgeLine({ isVisible }: { isVisible: boolean | undefined }): ReactNode {
+  const backgroundColor = useTheme().colors.scrollEdge;
+  return <View style={[styles.edgeLine, isVisible && { backgroundColor }]} />;
 }
 
 /** The backdrop, the top safe area, the header and the offline banner. */
 export function ScreenLayout({
   header,
   offlineBanner = true,
+  edges,
   children,
-}: Omit<ScreenFrameProps, "footer">): ReactNode {
+}: Omit<ScreenFrameProps, "footer"> & EdgeProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isOfflineBannerVisible = !useIsOnline() && offlineBanner;
   return (
@@ -47,49 +49,55 @@ export function ScreenLayout({
             {isOfflineBannerVisible && <OfflineBanner />}
           </View>
         ) : null}
+        <EdgeLine isVisible={edges?.hasContentAbove} />
         {children}
       </View>
     </View>
   );
 }
 
-export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
+export function ScreenFooter({
+  hasEdgeLine,
+  children,
+}: PropsWithChildren<{ hasEdgeLine: boolean | undefined }>): ReactNode {
   const paddingBottom = useBottomClearance();
-  return <View style={[screenStyles.column, styles.footer, { paddingBottom }]}>{children}</View>;
+  return (
+    <>
+      <EdgeLine isVisible={hasEdgeLine} />
+      <View style={[screenStyles.column, styles.footer, { paddingBottom }]}>{children}</View>
+    </>
+  );
 }
 
 /**
  * A screen whose body scrolls itself, such as a conversation, and shrinks for the keyboard.
  * For ordinary content use `Screen` or `ListScreen`.
  */
-export function ScreenFrame({ footer, children, ...layoutProps }: ScreenFrameProps): ReactNode {
-  const coveredHeight = useBottomClearance() - spacing.md;
+export function ScreenFrame({
+  footer,
+  children,
+  ...layoutProps
+}: ScreenFrameProps & EdgeProps): ReactNode {
+  const keyboardOverlap = useKeyboardOverlap();
   return (
     <ScreenLayout {...layoutProps}>
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-coveredHeight}
+        keyboardVerticalOffset={-keyboardOverlap}
         style={styles.fill}
       >
         <View style={styles.fill}>{children}</View>
-        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+        {footer ? (
+          <ScreenFooter hasEdgeLine={layoutProps.edges?.hasContentBelow}>{footer}</ScreenFooter>
+        ) : null}
       </KeyboardAvoidingView>
     </ScreenLayout>
   );
 }
 
-export const screenStyles = StyleSheet.create({
-  /** The centered content column with the screen's gutters. */
-  column: {
-    width: "100%",
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: "center",
-    paddingHorizontal: spacing.gutter,
-  },
-});
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  edgeLine: { height: 1, marginTop: -1 },
   header: { gap: spacing.md, paddingBottom: 14 },
   footer: { gap: spacing.sm, paddingTop: spacing.md },
 });

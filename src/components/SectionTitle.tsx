@@ -19,7 +19,7 @@ interface SectionTitleProps {
 
 export function SectionTitle({ title, action }: SectionTitleProps): ReactNode {
   return (
-    <Row style={styles.row}>
+    <Row wrap style={styles.row}>
       <Text role="heading" variant="meta" weight="semibold" style={styles.title}>
         {title}
       </Text>
@@ -30,7 +30,7 @@ export function SectionTitle({ title, action }: SectionTitleProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { marginTop: spacing.xs + 2, marginBottom: -2, paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
+  title: { flexGrow: 1, maxWidth: "100%" },
   // The 44-point touch target overlaps the gaps around the row and adds no height.
   action: { marginVertical: -13 },
 });

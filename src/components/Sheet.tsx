@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, radii, sizes, spacing, useReduceMotion } from "../theme";
 import { CloseButton } from "./CloseButton";
-import { useBottomInset } from "./ScreenFrame";
+import { useBottomInset } from "./screenMetrics";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
 import { ModalToastHost } from "./Toast";

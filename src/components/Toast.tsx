@@ -13,7 +13,7 @@ import { createStyles, radii, spacing, type Tone } from "../theme";
 import { playHaptic } from "./haptics";
 import { RowContent } from "./ListRow";
 import { Pressable } from "./Pressable";
-import { screenStyles } from "./ScreenFrame";
+import { screenStyles } from "./screenMetrics";
 
 export interface ToastOptions {
   title: string;
@@ -33,6 +33,7 @@ const TOAST_TYPES = {
 interface ToastCardProps {
   tone: Tone;
   icon: Icon;
+  onPress: ToastOptions["onPress"];
 }
 
 let activeToast: ToastShowParams | null = null;
@@ -47,11 +48,7 @@ export function showToast({ title, message, type = "success", icon, onPress }: T
     text1: title,
     text2: message,
     visibilityTime: defaults.durationMs,
-    props: { tone: defaults.tone, icon: icon ?? defaults.icon } satisfies ToastCardProps,
-    onPress: () => {
-      Toast.hide();
-      onPress?.();
-    },
+    props: { tone: defaults.tone, icon: icon ?? defaults.icon, onPress } satisfies ToastCardProps,
     onHide: () => {
       activeToast = null;
     },
@@ -66,16 +63,31 @@ export function showErrorToast(error: unknown): void {
 function ToastCard({
   text1 = "",
   text2,
-  props,
+  props: { onPress, ...iconProps },
   isVisible,
-  onPress,
 }: ToastConfigParams<ToastCardProps>): ReactNode {
   const styles = useStyles();
   if (!isVisible) return null;
+
+  const content = <RowContent title={text1} subtitle={text2} subtitleLines={3} {...iconProps} />;
+  if (!onPress) {
+    // The toast lies over the header, whose buttons must stay usable.
+    return (
+      <View style={[screenStyles.column, styles.passive]}>
+        <View style={styles.card}>{content}</View>
+      </View>
+    );
+  }
   return (
     <View style={screenStyles.column}>
-      <Pressable onPress={onPress} style={styles.card}>
-        <RowContent title={text1} subtitle={text2} subtitleLines={3} {...props} />
+      <Pressable
+        onPress={() => {
+          Toast.hide();
+          onPress();
+        }}
+        style={styles.card}
+      >
+        {content}
       </Pressable>
     </View>
   );
@@ -104,6 +116,7 @@ export function ModalToastHost(): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  passive: { pointerEvents: "none" },
   card: {
     padding: spacing.md,
     borderRadius: radii.card,

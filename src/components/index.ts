@@ -37,6 +37,7 @@ export * from "./RowContainer";
 export * from "./RowGroup";
 export * from "./Screen";
 export * from "./ScreenFrame";
+export * from "./screenMetrics";
 export * from "./SearchField";
 export * from "./SectionTitle";
 export * from "./SegmentedControl";

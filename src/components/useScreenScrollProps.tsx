@@ -2,7 +2,7 @@ import { useState } from "react";
 import { RefreshControl, StyleSheet, type ScrollViewProps } from "react-native";
 
 import { spacing, useTheme } from "../theme";
-import { screenStyles, useBottomClearance } from "./ScreenFrame";
+import { screenStyles, useBottomClearance } from "./screenMetrics";
 
 export type RefreshHandler = () => Promise<unknown>;
 

@@ -14,7 +14,7 @@ import { AlertText } from "../AlertText";
 import { Banner } from "../Banner";
 import { CloseButton } from "../CloseButton";
 import { IconButton } from "../IconButton";
-import { useBottomInset } from "../ScreenFrame";
+import { useBottomInset } from "../screenMetrics";
 import { Row, Stack } from "../Stack";
 import { Text } from "../Text";
 import { useModalLifecycle } from "../useModalLifecycle";

@@ -14,7 +14,7 @@ export function TabBarFade({ height }: { height: number }): ReactNode {
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0} stopColor={background} stopOpacity={0} />
-            <Stop offset={0.8} stopColor={background} stopOpacity={0.92} />
+            <Stop offset={0.65} stopColor={background} stopOpacity={1} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

@@ -83,6 +83,7 @@ export function Conversation({
     <ConversationContext value={context}>
       <ScreenFrame
         offlineBanner={false}
+        edges={{ hasContentAbove: rows.length > 0, hasContentBelow: !isAtEnd }}
         header={
           <>
             {header}

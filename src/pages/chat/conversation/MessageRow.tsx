@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar, Pill, Pressable, Row, Text } from "../../../components";
-import { spacing } from "../../../theme";
+import { radii, spacing, useTheme } from "../../../theme";
 import { formatTime } from "../../../utils";
 import { getSenderName } from "../messageText";
 import { AVATAR_SIZE, CAPTION_HIT_SLOP } from "./bubbleMetrics";
@@ -21,6 +21,7 @@ interface MessageRowProps extends BubbleLayout {
 function CommentsLink({ message, commentCount }: MessageRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const backgroundColor = useTheme().colors.surface;
   if (commentCount === 0 || isUnsent(message)) return null;
   const params = { threadId: message.threadId, messageId: message.id };
   return (
@@ -29,6 +30,7 @@ function CommentsLink({ message, commentCount }: MessageRowProps): ReactNode {
         tone="accent"
         icon={Message}
         label={t("chat.message.comments", { count: commentCount })}
+        style={{ backgroundColor }}
       />
     </Pressable>
   );
@@ -53,12 +55,17 @@ function ReceivedMessage(props: MessageRowProps): ReactNode {
   const { message, isFirstInGroup, isLastInGroup } = props;
   const { isChannel, ownId } = useConversation();
   const name = getSenderName(message, ownId);
+  const backgroundColor = useTheme().colors.surface;
   const time = formatTime(message.sentAt);
   return (
     <Row gap="sm" align="flex-end">
       {isChannel && (
         <View style={styles.avatar}>
-          {isLastInGroup && <Avatar name={name} size={AVATAR_SIZE} />}
+          {isLastInGroup && (
+            <View style={[styles.avatarRing, { backgroundColor }]}>
+              <Avatar name={name} size={AVATAR_SIZE} />
+            </View>
+          )}
         </View>
       )}
       <View style={styles.column}>
@@ -94,5 +101,6 @@ const styles = StyleSheet.create({
   column: { width: "80%", alignItems: "flex-start", gap: spacing.xs },
   ownColumn: { alignSelf: "flex-end", alignItems: "flex-end" },
   avatar: { width: AVATAR_SIZE },
+  avatarRing: { margin: -2, padding: 2, borderRadius: radii.full },
   caption: { paddingHorizontal: 6 },
 });

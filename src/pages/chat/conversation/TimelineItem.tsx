@@ -15,7 +15,8 @@ import { type ChatMessage, isUnsent, type TimelineRow } from "./timeline";
 
 function DaySeparator({ date }: { date: string }): ReactNode {
   const today = getToday(useMembership().workplace.utcOffsetMinutes);
-  return <Pill label={formatDayLabel(date, today)} style={styles.day} />;
+  const backgroundColor = useTheme().colors.surface;
+  return <Pill label={formatDayLabel(date, today)} style={[styles.day, { backgroundColor }]} />;
 }
 
 function LabeledDivider({ label, isAccent }: { label: string; isAccent?: boolean }): ReactNode {
