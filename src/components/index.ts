@@ -15,6 +15,7 @@ export * from "./EmptyState";
 export * from "./ErrorBoundary";
 export * from "./ErrorState";
 export * from "./Field";
+export * from "./Footnote";
 export * from "./FormDateTimeField";
 export * from "./FormFields";
 export * from "./haptics";

@@ -1,4 +1,5 @@
 import {
+  hashKey,
   type InfiniteData,
   type QueryClient,
   useInfiniteQuery,
@@ -62,16 +63,27 @@ async function markCachedRead(
   });
 }
 
+const MARK_READ_KEY = ["markNotificationRead"];
+
+/** A call for a notification whose request is still pending is ignored. */
 export function useMarkRead(): (notificationId: string) => void {
   const queryClient = useQueryClient();
   const { mutate } = useMutation({
     ...markNotificationReadMutation(),
+    mutationKey: MARK_READ_KEY,
     // Offline, the request waits for the network instead of failing.
     networkMode: "online",
     onMutate: ({ path }) => markCachedRead(queryClient, ({ id }) => id === path.notificationId),
     onSettled: () => refetchInbox(queryClient),
   });
-  return (notificationId) => mutate({ path: { notificationId } });
+  return (notificationId) => {
+    const variables = { path: { notificationId } };
+    const pendingCount = queryClient.isMutating({
+      mutationKey: MARK_READ_KEY,
+      predicate: ({ state }) => hashKey([state.variables]) === hashKey([variables]),
+    });
+    if (pendingCount === 0) mutate(variables);
+  };
 }
 
 export function useMarkAllRead(): () => void {
