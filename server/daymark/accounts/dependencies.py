@@ -1,3 +1,4 @@
+from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -5,8 +6,8 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from daymark.accounts.errors import AccountErrorCode
 from daymark.accounts.models import AuthSession, User
-from daymark.accounts.sessions import authenticate_token
-from daymark.core.context import RequestContext
+from daymark.accounts.sessions import authenticate_token, decode_session_id
+from daymark.core.context import RequestContext, Runtime
 from daymark.core.errors import ForbiddenError
 from daymark.core.i18n import Language, parse_accept_language
 
@@ -40,6 +41,18 @@ async def require_unlocked_account(user: CurrentUser) -> None:
 
 UNLOCKED_ACCOUNT = Depends(require_unlocked_account)
 """Goes in the `dependencies` of each route that creates a work record or a message."""
+
+
+async def prioritize_request(request: Request, credentials: Credentials) -> AsyncIterator[None]:
+    """Check only the token's signature: a request must count while it waits for a connection."""
+    runtime: Runtime = request.app.state.runtime
+    decode_session_id(runtime.settings.jwt_secret, get_token(credentials))
+    with runtime.priority_gate.track_priority_request():
+        yield
+
+
+PRIORITY = Depends(prioritize_request, scope="function")
+"""Goes in the `dependencies` of a short route that reads must not delay."""
 
 
 async def get_client_ip(request: Request) -> str:

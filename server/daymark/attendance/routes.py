@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Query
 
-from daymark.accounts.dependencies import CurrentUser
+from daymark.accounts.dependencies import PRIORITY, CurrentUser
 from daymark.attendance import conflicts, records, roster, status, taps
 from daymark.attendance.schemas import (
     AttendanceStatusResponse,
@@ -12,7 +12,7 @@ from daymark.attendance.schemas import (
     TapRequest,
     TapResponse,
 )
-from daymark.core.context import PRIORITY, RequestContext
+from daymark.core.context import RequestContext
 from daymark.core.dates import parse_month
 from daymark.core.schemas import Month
 from daymark.workplaces.dependencies import Admin, CurrentMember, LockedCaller, QueriedMember

@@ -119,13 +119,3 @@ async def open_request_context(request: Request) -> AsyncIterator[Context]:
 
 # The "function" scope commits before the response is sent.
 RequestContext = Annotated[Context, Depends(open_request_context, scope="function")]
-
-
-async def prioritize_request(request: Request) -> AsyncIterator[None]:
-    runtime: Runtime = request.app.state.runtime
-    with runtime.priority_gate.track_priority_request():
-        yield
-
-
-PRIORITY = Depends(prioritize_request, scope="function")
-"""Goes in the `dependencies` of a short route that reads must not delay."""

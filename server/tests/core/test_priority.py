@@ -1,8 +1,11 @@
 import asyncio
 from contextlib import ExitStack, contextmanager
+from unittest.mock import Mock
+
+import pytest
 
 from daymark.core import priority
-from tests.helpers.attendance import get_status, send_tap
+from tests.helpers.attendance import build_tap, get_status, send_tap
 from tests.helpers.clients import get_error
 
 
@@ -39,3 +42,31 @@ async def test_read_does_not_wait_for_a_few_taps(runtime, worker_client, monkeyp
         response = await asyncio.wait_for(worker_client.get("/attendance/status"), timeout=30)
 
     assert response.status_code == 200
+
+
+async def test_health_check_does_not_wait_for_a_rush(runtime, anonymous_client):
+    with simulate_taps(runtime, priority.RUSH_REQUEST_COUNT):
+        response = await anonymous_client.get("/health")
+
+    assert response.status_code == 200
+
+
+@pytest.fixture
+def track_spy(runtime, monkeypatch):
+    spy = Mock(wraps=runtime.priority_gate.track_priority_request)
+    monkeypatch.setattr(runtime.priority_gate, "track_priority_request", spy)
+    return spy
+
+
+async def test_signed_in_tap_counts_toward_a_rush(worker_client, track_spy):
+    await send_tap(worker_client, "in")
+
+    track_spy.assert_called_once()
+
+
+@pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer invalid"}])
+async def test_anonymous_tap_does_not_count_toward_a_rush(anonymous_client, track_spy, headers):
+    response = await anonymous_client.post("/attendance/tap", json=build_tap("in"), headers=headers)
+
+    assert response.status_code == 401
+    track_spy.assert_not_called()
