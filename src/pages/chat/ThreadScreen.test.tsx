@@ -88,7 +88,8 @@ it("shows who has read a message as they read it", async () => {
   act(() => getSocket().receiveEvent("message:read", event));
   await user.press(await screen.findByRole("button", { name: /Read by 1/ }));
 
-  expect(screen.getByLabelText("Read by 1")).toHaveTextContent(/Jun Lee/);
+  expect(screen.getByRole("heading", { name: "Read by 1" })).toBeOnTheScreen();
+  expect(screen.getByText("Jun Lee")).toBeOnTheScreen();
 });
 
 it("keeps a draft across a restart", async () => {
