@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import delete, select
 
 from daymark.core.errors import NotFoundError, ServiceUnavailableError
-from daymark.media import images, service
+from daymark.media import service
 from daymark.media.deletion import delete_expired_files, delete_files
 from daymark.media.downloads import format_content_disposition
 from daymark.media.models import MediaFile
@@ -158,13 +158,13 @@ async def test_no_connection_is_held_while_an_image_is_processed(
     runtime, monkeypatch, worker_client
 ):
     connection_counts = []
-    reencode_image = images.reencode_image
+    reencode_image = service.reencode_image
 
     def record_connection_count(content):
         connection_counts.append(runtime.engine.pool.checkedout())
         return reencode_image(content)
 
-    monkeypatch.setattr(images, "reencode_image", record_connection_count)
+    monkeypatch.setattr(service, "reencode_image", record_connection_count)
 
     await upload_image(worker_client)
 
