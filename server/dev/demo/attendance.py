@@ -80,6 +80,6 @@ def build_member_shifts(demo: Demo, first_name: str) -> Iterator[Shift]:
 async def load_attendance(context: Context, demo: Demo) -> None:
     for first_name in WEEKLY_SCHEDULE:
         context.session.add_all(build_member_shifts(demo, first_name))
-    forgotten_start = demo.now - FORGOTTEN_SHIFT_DURATION
+    forgotten_start = demo.now.replace(second=0, microsecond=0) - FORGOTTEN_SHIFT_DURATION
     context.session.add(build_tapped_shift(demo.members["tom"].id, forgotten_start, None))
     await context.session.flush()
