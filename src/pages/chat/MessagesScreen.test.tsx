@@ -24,11 +24,19 @@ function findThreadRow(name: RegExp) {
   return screen.findByRole("button", { name });
 }
 
-it("lists a thread with its unread count and last message, and opens it", async () => {
+it("lists a thread with its unread count and last message", async () => {
+  new FakeChatServer(createMessages(1, 2));
+
+  await renderScreen(<MessagesScreen />);
+
+  expect(await findThreadRow(/^Juniper Café, 2 unread, Jun Lee: m2/)).toBeOnTheScreen();
+});
+
+it("opens a thread from its row", async () => {
   new FakeChatServer(createMessages(1, 2));
   const { user, navigationActions } = await renderScreen(<MessagesScreen />);
 
-  await user.press(await findThreadRow(/^Juniper Café, 2 unread, Jun Lee: m2/));
+  await user.press(await findThreadRow(/^Juniper Café/));
 
   expect(navigationActions).toMatchObject([
     { payload: { name: "Thread", params: { threadId: THREAD_ID } } },

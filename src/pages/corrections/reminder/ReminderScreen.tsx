@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { Banner, Header, OptionRow, RowGroup, Screen, showToast, Text } from "../../../components";
+import { Banner, Header, OptionRow, RowGroup, Screen, showToast } from "../../../components";
+import { Footnote } from "../../../components/Footnote";
 import { useDevice } from "../../../device";
 import { useNotificationPermission } from "../../../services/notifications/permission";
 import { useUserStore } from "../../../services/storage/UserStoreProvider";
-import { spacing } from "../../../theme";
 import { PermissionCard } from "../../notifications/PermissionCard";
 import { formatReminderHours, REMINDER_STORE, useReminderHours } from "./reminderStore";
 
@@ -52,12 +51,8 @@ export function ReminderScreen(): ReactNode {
           />
         ))}
       </RowGroup>
-      <Text variant="meta" style={styles.note}>
-        {t("corrections.reminder.note")}
-      </Text>
+      <Footnote text={t("corrections.reminder.note")} />
       {selectedHours ? <PermissionCard /> : null}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingHorizontal: spacing.xs } });

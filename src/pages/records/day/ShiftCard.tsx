@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ShiftDetailResponse } from "../../../api/generated/types.gen";
-import { Card, Pill, RowContent } from "../../../components";
+import { Card, Pill, RowContent, Text } from "../../../components";
 import { i18n } from "../../../i18n";
 import { createStyles, radii, type Tone } from "../../../theme";
 import { formatDuration } from "../../../utils";
@@ -53,15 +53,15 @@ export function ShiftCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const [mainMark, ...otherMarks] = listShiftMarks(shift, hasPendingCorrection);
-  const details = [describeDuration(shift), ...otherMarks.map(({ label }) => label)];
-  if (shift.isRecordedOffline) details.push(t("records.marks.recordedOffline"));
+  const notes = otherMarks.map(({ label }) => label);
+  if (shift.isRecordedOffline) notes.push(t("records.marks.recordedOffline"));
   return (
     <Card>
       <RowContent
         icon={Timer1}
         tone={shift.isVoided ? "neutral" : "accent"}
         title={formatShiftTimes(shift)}
-        subtitle={details.join(" · ")}
+        subtitle={describeDuration(shift)}
         status={mainMark && <Pill {...mainMark} />}
       />
       {!shift.isVoided && (
@@ -71,6 +71,7 @@ export function ShiftCard({
           />
         </View>
       )}
+      {notes.length > 0 && <Text variant="meta">{notes.join(" · ")}</Text>}
       {children}
     </Card>
   );
