@@ -12,13 +12,7 @@ import { getDayCell, openRecordsTab, waitForCachedQuery } from "./support/attend
 import { getBubble, openThread, postMessages, sendText } from "./support/chat";
 import { completeSignatureForm, createSentContract, openContractToSign } from "./support/contracts";
 import { addDocumentType, addPages } from "./support/documents";
-import {
-  getButton,
-  getField,
-  openSettingsRow,
-  requestCode,
-  submitInviteCode,
-} from "./support/forms";
+import { createAccount, getButton, openSettingsRow, submitInviteCode } from "./support/forms";
 import { shareFile } from "./support/payroll";
 
 const BOOKSHOP = { name: "Harbor Books", timeZone: "America/Halifax", currency: "CAD" };
@@ -75,11 +69,7 @@ test("a worker with two jobs and bad reception completes a month", async ({
   }
 
   await test.step("sign up and join both workplaces", async () => {
-    const email = accounts.createEmail();
-    await requestCode(page, "Create an account", email);
-    await getField(page, "6-digit code").fill(await accounts.readCode(email));
-    await getField(page, "Full name").fill("Mina Kim");
-    await getButton(page, "Continue").click();
+    await createAccount(page, accounts, "Mina Kim");
     await submitInviteCode(page, shopAdmin.membership.workplace.inviteCode);
     await getButton(page, "Harbor Books, switch workplace").click();
     await submitInviteCode(page, cafeAdmin.membership.workplace.inviteCode);
