@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listFoodOptionsOptions } from "../../api/generated/@tanstack/react-query.gen";
-import { Header, QueryState, Screen, SectionTitle, SkeletonCards } from "../../components";
+import { Header, QueryState, Screen, SectionTitle } from "../../components";
 import { OptionsCard } from "./OptionsCard";
-import { ResultCard } from "./ResultCard";
+import { ResultCard, ResultCardSkeleton } from "./ResultCard";
 import { Suggestions } from "./Suggestions";
 import { useShuffle } from "./useShuffle";
 
@@ -17,7 +17,7 @@ export function PickerScreen(): ReactNode {
 
   return (
     <Screen header={<Header title={t("picker.title")} status={status} />} onRefresh={query.refetch}>
-      <QueryState query={query} skeleton={<SkeletonCards heights={[302, 184]} />}>
+      <QueryState query={query} skeleton={<ResultCardSkeleton />}>
         {({ items: options }) => (
           <>
             <ResultCard shuffle={shuffle} hasOptions={options.length > 0} />

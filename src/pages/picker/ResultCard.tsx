@@ -4,11 +4,14 @@ import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated } from "react-native";
 
-import { Button, ButtonRow, Card, Stack, Text } from "../../components";
+import { Button, ButtonRow, Card, Skeleton, SkeletonGroup, Stack, Text } from "../../components";
 import { createStyles, radii, spacing, useTheme } from "../../theme";
 import type { Shuffle } from "./useShuffle";
 
 const SHUFFLING_SCALE = 0.86;
+const DISH_SIZE = 96;
+/** A longer result uses a smaller size, so that its words fit the card with large text. */
+const MAX_DISPLAY_LENGTH = 12;
 
 interface ResultCardProps {
   shuffle: Shuffle;
@@ -21,6 +24,7 @@ export function ResultCard({ shuffle, hasOptions }: ResultCardProps): ReactNode 
   const styles = useStyles();
   const { visibleOption, isShuffling, pick } = shuffle;
   const idleState = hasOptions ? "prompt" : "empty";
+  const isLabelLong = !isShuffling && (visibleOption?.label.length ?? 0) > MAX_DISPLAY_LENGTH;
 
   return (
     <Card gap="lg" style={styles.card}>
@@ -33,7 +37,8 @@ export function ResultCard({ shuffle, hasOptions }: ResultCardProps): ReactNode 
         </Text>
         <Text
           role="heading"
-          variant="display"
+          variant={isLabelLong ? "title" : "display"}
+          style={styles.label}
           align="center"
           color={isShuffling ? "secondary" : "default"}
           numberOfLines={isShuffling ? 1 : undefined}
@@ -50,6 +55,22 @@ export function ResultCard({ shuffle, hasOptions }: ResultCardProps): ReactNode 
         <Button icon={ShuffleIcon} label={t("picker.pick")} disabled={!hasOptions} onPress={pick} />
       )}
     </Card>
+  );
+}
+
+export function ResultCardSkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <SkeletonGroup>
+      <Card gap="lg" style={styles.card}>
+        <Stack gap="lg" align="center">
+          <Skeleton width={DISH_SIZE} height={DISH_SIZE} radius={radii.full} />
+          <Skeleton width="30%" />
+          <Skeleton width="60%" height={34} />
+        </Stack>
+        <Skeleton height={52} radius={radii.control} />
+      </Card>
+    </SkeletonGroup>
   );
 }
 
@@ -75,10 +96,11 @@ function DishIcon({ isShuffling }: { isShuffling: boolean }): ReactNode {
 
 const useStyles = createStyles(({ tones }) => ({
   card: { paddingTop: spacing.xl + spacing.sm },
+  label: { maxWidth: "100%" },
   labels: { marginBottom: spacing.sm },
   dish: {
-    width: 96,
-    height: 96,
+    width: DISH_SIZE,
+    height: DISH_SIZE,
     alignSelf: "center",
     alignItems: "center",
     justifyContent: "center",
