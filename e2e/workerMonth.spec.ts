@@ -163,6 +163,7 @@ test("a worker with two jobs and bad reception completes a month", async ({
     await sendText(page, "I can.");
     await setOffline(page, false);
     await expect(page.getByText(/· Sent$/)).toBeVisible();
+    await expect(getButton(page, "New messages")).toBeHidden();
   });
 
   await test.step("open the permit from its renewal reminder", async () => {

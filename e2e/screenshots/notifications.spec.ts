@@ -9,7 +9,10 @@ for (const name of ["mina", "dana"]) {
     const user = await accounts.signInDemoUser(name);
     const page = await openApp(user, { notificationPermission: "granted" });
     await getButton(page, /^Notifications/).click();
-    await page.getByText(/\d unread|caught up/).waitFor();
+    await page
+      .getByText(/\d unread|caught up/)
+      .last()
+      .waitFor();
     await capture(page, `notifications/inbox-${name}`, { hasVariants: true, hasAxeScan: true });
   });
 }

@@ -7,12 +7,13 @@ import { useStore } from "zustand";
 import { Card, EmptyState, Header, IconButton, ListScreen } from "../../components";
 import { useChat } from "../../services/chat/ChatContext";
 import { useThreadsQuery } from "../../services/chat/hooks";
-import { PermissionPrompt } from "../notifications/PermissionCard";
+import { usePermissionPrompt } from "../notifications/PermissionCard";
 import { ThreadRow } from "./ThreadRow";
 
 export function MessagesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const permissionPrompt = usePermissionPrompt();
   const query = useThreadsQuery();
   const drafts = useStore(useChat().drafts, (state) => state.data);
   const outboxEntries = useStore(useChat().outbox.store, (state) => state.data);
@@ -50,7 +51,7 @@ export function MessagesScreen(): ReactNode {
           trailing={<IconButton icon={Edit} label={t("chat.new.title")} onPress={openNewMessage} />}
         />
       }
-      listHeader={<PermissionPrompt />}
+      listHeader={permissionPrompt}
       query={query}
       items={threads}
       getKey={(thread) => thread.id}

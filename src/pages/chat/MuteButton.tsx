@@ -3,10 +3,9 @@ import { Notification } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "../../api/errors";
 import { updateThreadMutation } from "../../api/generated/@tanstack/react-query.gen";
 import type { ThreadResponse } from "../../api/generated/types.gen";
-import { IconButton, showToast } from "../../components";
+import { IconButton, showErrorToast, showToast } from "../../components";
 import { cacheThread } from "../../services/chat/threadListCache";
 import { MutedIcon } from "./MutedIcon";
 
@@ -23,7 +22,7 @@ export function MuteButton({ thread }: { thread: ThreadResponse }): ReactNode {
           : { title: t("chat.thread.unmutedTitle") },
       );
     },
-    onError: (error) => showToast({ type: "error", title: getErrorMessage(error) }),
+    onError: showErrorToast,
   });
 
   return (

@@ -5,7 +5,6 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
-import { getErrorMessage } from "../../api/errors";
 import {
   listMembershipsOptions,
   openDirectThreadMutation,
@@ -17,7 +16,7 @@ import {
   ListRow,
   ListScreen,
   SearchField,
-  showToast,
+  showErrorToast,
 } from "../../components";
 import { useThreadsQuery } from "../../services/chat/hooks";
 import { cacheThread } from "../../services/chat/threadListCache";
@@ -38,7 +37,7 @@ export function NewMessageScreen(): ReactNode {
   const creation = useMutation({
     ...openDirectThreadMutation(),
     onSuccess: (thread) => cacheThread(queryClient, thread),
-    onError: (error) => showToast({ type: "error", title: getErrorMessage(error) }),
+    onError: showErrorToast,
   });
 
   function showThread({ id }: { id: string }): void {

@@ -12,7 +12,7 @@ import {
   RowContent,
   Screen,
   SectionTitle,
-  SkeletonCards,
+  SkeletonRows,
 } from "../../components";
 import { useIsActiveAdmin } from "../../routes/conditions";
 import { useMembership } from "../../services/session/AccountProvider";
@@ -97,7 +97,7 @@ export function DocumentList({ header, membershipId }: DocumentListProps): React
   const query = useRequirementsQuery(membershipId);
   return (
     <Screen header={header} onRefresh={query.refetch}>
-      <QueryState query={query} skeleton={<SkeletonCards heights={[90, 68, 68, 68]} />}>
+      <QueryState query={query} skeleton={<SkeletonRows count={5} />}>
         {(member) =>
           member.items.length > 0 ? <Sections member={member} /> : <NoDocuments member={member} />
         }

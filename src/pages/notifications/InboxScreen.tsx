@@ -9,11 +9,12 @@ import { useOpenNotification } from "../../services/notifications/useOpenNotific
 import { useAccount } from "../../services/session/AccountProvider";
 import { buildInboxEntries, type InboxEntry } from "./inboxEntries";
 import { NotificationCard } from "./NotificationCard";
-import { PermissionPrompt } from "./PermissionCard";
+import { usePermissionPrompt } from "./PermissionCard";
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const permissionPrompt = usePermissionPrompt();
   const { memberships } = useAccount();
   const query = useInboxQuery();
   const unreadCount = query.data?.unreadCount;
@@ -62,7 +63,7 @@ export function InboxScreen(): ReactNode {
       items={entries}
       getKey={({ notification }) => notification.id}
       renderItem={renderEntry}
-      listHeader={<PermissionPrompt />}
+      listHeader={permissionPrompt}
       empty={
         <EmptyState
           icon={Notification}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { NotificationCategory } from "../../api/generated/types.gen";
 import {
   Banner,
+  Footnote,
   Header,
   QueryState,
   RowGroup,
@@ -11,7 +12,6 @@ import {
   SkeletonRows,
   SwitchRow,
 } from "../../components";
-import { Footnote } from "../../components/Footnote";
 import { useDevice } from "../../device";
 import { CATEGORY_APPEARANCES } from "../../services/notifications/appearance";
 import { useNotificationPermission } from "../../services/notifications/permission";

@@ -46,10 +46,11 @@ export function PermissionCard({ onDismiss }: { onDismiss?: () => void }): React
   );
 }
 
-/** The permission card for a list screen. It stays hidden once the user has dismissed it. */
-export function PermissionPrompt(): ReactNode {
+/** Returns the card as a `listHeader`. Null once answered or dismissed, so that it leaves no gap. */
+export function usePermissionPrompt(): ReactNode {
+  const { permission } = useNotificationPermission();
   const store = useUserStore(PROMPT_STORE);
   const isVisible = useStore(store, ({ status, data }) => status === "ready" && !data.isDismissed);
-  if (!isVisible) return null;
+  if (!isVisible || permission !== "undetermined") return null;
   return <PermissionCard onDismiss={() => void store.update(() => ({ isDismissed: true }))} />;
 }

@@ -2,9 +2,8 @@ import { Add } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "../../api/errors";
 import type { FoodOptionResponse } from "../../api/generated/types.gen";
-import { Chip, ChipGroup, SectionTitle, showToast } from "../../components";
+import { Chip, ChipGroup, SectionTitle, showErrorToast } from "../../components";
 import { useFoodOptionActions } from "./useFoodOptionActions";
 
 const SUGGESTION_KEYS = ["sandwich", "pizza", "salad", "tacos", "noodles", "curry"] as const;
@@ -22,7 +21,7 @@ export function Suggestions({ options }: { options: readonly FoodOptionResponse[
   );
 
   function addSuggestion(label: string): void {
-    addOption(label).catch((error) => showToast({ type: "error", title: getErrorMessage(error) }));
+    addOption(label).catch(showErrorToast);
   }
 
   return (

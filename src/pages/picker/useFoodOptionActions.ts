@@ -1,13 +1,12 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
-import { getErrorMessage } from "../../api/errors";
 import {
   createFoodOptionMutation,
   deleteFoodOptionMutation,
   listFoodOptionsOptions,
 } from "../../api/generated/@tanstack/react-query.gen";
 import type { FoodOptionResponse } from "../../api/generated/types.gen";
-import { showToast } from "../../components";
+import { showErrorToast } from "../../components";
 
 interface FoodOptionActions {
   /** Rejects with an ApiError, for the caller to show. */
@@ -34,7 +33,7 @@ export function useFoodOptionActions(): FoodOptionActions {
     ...deleteFoodOptionMutation(),
     onSuccess: (_, { path }) =>
       updateOptions((options) => options.filter(({ id }) => id !== path.optionId)),
-    onError: (error) => showToast({ type: "error", title: getErrorMessage(error) }),
+    onError: showErrorToast,
   });
 
   return {

@@ -3,8 +3,16 @@ import { Clock, DocumentText, Edit2, Import, Messages2, User } from "iconsax-rea
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, Button, Header, ListRow, RowGroup, Screen, SectionTitle } from "../../components";
-import { Footnote } from "../../components/Footnote";
+import {
+  Banner,
+  Button,
+  Footnote,
+  Header,
+  ListRow,
+  RowGroup,
+  Screen,
+  SectionTitle,
+} from "../../components";
 import { useDevice } from "../../device";
 import { useSession } from "../../services/session/SessionProvider";
 

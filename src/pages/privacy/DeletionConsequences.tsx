@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { DeletionResponse } from "../../api/generated/types.gen";
-import { ListRow, MenuRow, RowGroup, SectionTitle } from "../../components";
-import { Footnote } from "../../components/Footnote";
+import { Footnote, ListRow, MenuRow, RowGroup, SectionTitle } from "../../components";
 import { formatDate } from "../../utils";
 
 const ERASED_ITEMS = [

@@ -9,6 +9,7 @@ import type { MemberExportResponse } from "../../api/generated/types.gen";
 import {
   Avatar,
   EmptyState,
+  Footnote,
   Header,
   IconButton,
   ListRow,
@@ -16,7 +17,6 @@ import {
   Pill,
   showToast,
 } from "../../components";
-import { Footnote } from "../../components/Footnote";
 import { useDevice } from "../../device";
 import { getMediaUrl } from "../../services/media";
 import { useAccount } from "../../services/session/AccountProvider";

@@ -5,8 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Header, MenuRow, OptionRow, RowGroup, Screen } from "../../components";
-import { Footnote } from "../../components/Footnote";
+import { Footnote, Header, MenuRow, OptionRow, RowGroup, Screen } from "../../components";
 import { useLanguage, useLanguagePreference } from "../../i18n/LanguageProvider";
 import { LANGUAGE_NAMES, LANGUAGES, selectDeviceLanguage } from "../../i18n/languages";
 

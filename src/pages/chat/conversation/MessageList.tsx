@@ -64,6 +64,10 @@ export function MessageList({
   const listRef = useRef<FlatList<TimelineRow>>(null);
   const isAnimated = !useReduceMotion();
   const [isDividerUnseen, onViewableItemsChanged] = useUnseenDivider();
+  const [listHeight, setListHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // Viewability can be stale in a list that is too short to scroll, where every row is visible.
+  const isScrollable = Math.round(contentHeight) > Math.round(listHeight);
   const newestFirst = [...rows].reverse();
   const dividerIndex = newestFirst.findIndex((row) => row.type === "unread");
 
@@ -96,6 +100,8 @@ export function MessageList({
         ListFooterComponent={listStart}
         onEndReached={onStartReached}
         onScroll={({ nativeEvent }) => onAtEndChange(nativeEvent.contentOffset.y < END_THRESHOLD)}
+        onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={onViewableItemsChanged}
         onScrollToIndexFailed={({ index, averageItemLength }) => {
@@ -104,7 +110,7 @@ export function MessageList({
           setTimeout(() => scrollToRow(index), SCROLL_RETRY_DELAY_MS);
         }}
       />
-      {isDividerUnseen && dividerIndex >= 0 && unreadCount === 0 && (
+      {isScrollable && isDividerUnseen && dividerIndex >= 0 && unreadCount === 0 && (
         <View style={styles.jumpToUnread}>
           <Button
             compact

@@ -1,8 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, Header, OptionRow, RowGroup, Screen, showToast } from "../../../components";
-import { Footnote } from "../../../components/Footnote";
+import {
+  Banner,
+  Footnote,
+  Header,
+  OptionRow,
+  RowGroup,
+  Screen,
+  showToast,
+} from "../../../components";
 import { useDevice } from "../../../device";
 import { useNotificationPermission } from "../../../services/notifications/permission";
 import { useUserStore } from "../../../services/storage/UserStoreProvider";

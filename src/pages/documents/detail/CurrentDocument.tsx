@@ -2,8 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { DocumentResponse, RequirementStatus } from "../../../api/generated/types.gen";
-import { KeyValueRow, RowGroup } from "../../../components";
-import { Footnote } from "../../../components/Footnote";
+import { Footnote, KeyValueRow, RowGroup } from "../../../components";
 import { formatDate } from "../../../utils";
 import { PageCard, PageGrid, PageViewer } from "../PageGrid";
 

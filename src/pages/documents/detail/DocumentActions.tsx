@@ -7,10 +7,10 @@ import type {
   MemberRequirementsResponse,
   RequirementResponse,
 } from "../../../api/generated/types.gen";
-import { RowGroup, SwitchRow } from "../../../components";
+import { RowGroup, SwitchRow, showErrorToast } from "../../../components";
 import { useIsActiveAdmin } from "../../../routes/conditions";
 import { useMembership } from "../../../services/session/AccountProvider";
-import { showErrorToast, useDocumentMutation } from "../useDocumentMutation";
+import { useDocumentMutation } from "../useDocumentMutation";
 import { ExpiryRow } from "./ExpiryRow";
 import { ResubmissionRow } from "./ResubmissionRow";
 

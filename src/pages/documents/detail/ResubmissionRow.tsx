@@ -8,10 +8,17 @@ import {
   requestDocumentResubmission,
 } from "../../../api/generated/sdk.gen";
 import type { DocumentResponse } from "../../../api/generated/types.gen";
-import { ConfirmSheet, FormTextField, MenuRow, showToast, useForm } from "../../../components";
+import {
+  ConfirmSheet,
+  FormTextField,
+  MenuRow,
+  showToast,
+  useForm,
+  showErrorToast,
+} from "../../../components";
 import { i18n } from "../../../i18n";
 import { createTextSchema } from "../../../utils";
-import { showErrorToast, useDocumentMutation } from "../useDocumentMutation";
+import { useDocumentMutation } from "../useDocumentMutation";
 
 const MAX_NOTE_LENGTH = 300;
 

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "../../../api/errors";
 import { archiveDocumentType, restoreDocumentType } from "../../../api/generated/sdk.gen";
 import type { DocumentTypeResponse } from "../../../api/generated/types.gen";
-import { ConfirmSheet, MenuRow, showToast } from "../../../components";
-import { showErrorToast, useDocumentMutation } from "../useDocumentMutation";
+import { ConfirmSheet, MenuRow, showToast, showErrorToast } from "../../../components";
+import { useDocumentMutation } from "../useDocumentMutation";
 
 /** Archives the rule after a confirmation, or restores an archived one. */
 export function ArchiveRow({ type }: { type: DocumentTypeResponse }): ReactNode {

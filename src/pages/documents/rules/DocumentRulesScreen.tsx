@@ -14,6 +14,7 @@ import {
   RowGroup,
   Screen,
   SectionTitle,
+  SkeletonRows,
 } from "../../../components";
 import type { Tone } from "../../../theme";
 import { DOCUMENT_ICONS } from "../icons";
@@ -123,7 +124,9 @@ export function DocumentRulesScreen(): ReactNode {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>{(types) => <RuleSections types={types} />}</QueryState>
+      <QueryState query={query} skeleton={<SkeletonRows grouped />}>
+        {(types) => <RuleSections types={types} />}
+      </QueryState>
     </Screen>
   );
 }
