@@ -9,7 +9,7 @@ import { useDevice } from "../../device";
 import { useMembership } from "../../services/session/AccountProvider";
 import { useSession } from "../../services/session/SessionProvider";
 import { formatDate, formatMonth } from "../../utils";
-import { shortenForFileName } from "./shortenForFileName";
+import { shortenForFileName } from "../../utils/fileName";
 
 const FORMATS = [
   { format: "xlsx", icon: Grid1 },

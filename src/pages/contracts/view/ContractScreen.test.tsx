@@ -82,6 +82,15 @@ describe("for the worker", () => {
     expect(adapters.sharing.sharedFiles).toMatchObject([file]);
   });
 
+  it("keeps the PDF's file name within 255 bytes", async () => {
+    const contract = createSignedContract({ workerName: "김".repeat(100) });
+    const { user, adapters } = await renderContract([contract]);
+
+    await user.press(getButton("Share"));
+
+    expect(Buffer.byteLength(adapters.sharing.sharedFiles[0].fileName)).toBeLessThan(255);
+  });
+
   it("offers Retry when the PDF cannot be downloaded", async () => {
     const { user, adapters } = await renderContract([createSignedContract()]);
     adapters.sharing.error = new Error("connection lost");

@@ -12,6 +12,7 @@ import { getMediaUrl } from "../../../services/media";
 import { useSession } from "../../../services/session/SessionProvider";
 import { radii, useTheme } from "../../../theme";
 import { formatDate } from "../../../utils";
+import { shortenForFileName } from "../../../utils/fileName";
 import { PAPER } from "./paper";
 
 type PdfAction = "printRemotePdf" | "shareRemoteFile";
@@ -29,7 +30,7 @@ export function SignedSignature({ contract }: { contract: ContractResponse }): R
       sharing[action]({
         url: getMediaUrl(apiUrl, key),
         headers: authHeaders,
-        fileName: t("contracts.signature.fileName", { version, name }),
+        fileName: t("contracts.signature.fileName", { version, name: shortenForFileName(name) }),
       }),
   });
   const pendingAction = openPdf.isPending ? openPdf.variables.action : null;

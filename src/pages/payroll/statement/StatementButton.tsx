@@ -8,7 +8,7 @@ import { getStatement } from "../../../api/generated/sdk.gen";
 import { IconButton, showToast } from "../../../components";
 import { useDevice } from "../../../device";
 import { useMembership } from "../../../services/session/AccountProvider";
-import { shortenForFileName } from "../shortenForFileName";
+import { shortenForFileName } from "../../../utils/fileName";
 import { renderStatement } from "./renderStatement";
 
 interface StatementButtonProps {
