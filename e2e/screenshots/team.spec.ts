@@ -108,6 +108,7 @@ test("a new workplace", async ({ accounts, clock, openApp }) => {
   await capture(page, "team/settings-new");
   await getField(page, "Weekly overtime after").fill("200");
   await getButton(page, "Save changes").click();
+  await scrollToText(page, "Enter between 1 and 168 hours.");
   await capture(page, "team/settings-invalid");
   await getField(page, "Weekly overtime after").fill("38");
   await captureBusyState(getButton(page, "Save changes"), "team/settings-busy", /\/settings/);

@@ -1,9 +1,8 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "../../api/errors";
 import { requestCode } from "../../api/generated/sdk.gen";
-import { showToast, TextLink } from "../../components";
+import { showErrorToast, showToast, TextLink } from "../../components";
 
 const RESEND_COOLDOWN_SECONDS = 30;
 
@@ -42,7 +41,7 @@ export function ResendCodeLink({ email, onResent }: Props): ReactNode {
       onResent();
       showToast({ title: t("auth.verifyCode.resent") });
     } catch (error) {
-      showToast({ type: "error", title: getErrorMessage(error) });
+      showErrorToast(error);
     }
     setIsSending(false);
   }

@@ -48,7 +48,7 @@ export function HoursChart({ dailyTotals, children }: HoursChartProps): ReactNod
     <Stack gap="sm">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t("payroll.chart.label")}
         aria-valuemin={1}
         aria-valuemax={dailyTotals.length}

@@ -49,7 +49,7 @@ describe("summary", () => {
 
   it("reads the touched day of the chart", async () => {
     await renderPayroll();
-    const chart = screen.getByRole("slider", { name: "Hours per day" });
+    const chart = screen.getByRole("adjustable", { name: "Hours per day" });
     fireEvent(chart, "layout", { nativeEvent: { layout: { width: 307 } } });
     expect(screen.getByText("Dec 10 · 8h00m")).toBeOnTheScreen();
 
@@ -60,7 +60,7 @@ describe("summary", () => {
 
   it("steps through the chart with a screen reader", async () => {
     await renderPayroll();
-    const chart = screen.getByRole("slider", { name: "Hours per day" });
+    const chart = screen.getByRole("adjustable", { name: "Hours per day" });
 
     fireEvent(chart, "accessibilityAction", { nativeEvent: { actionName: "increment" } });
 

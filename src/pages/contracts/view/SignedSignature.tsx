@@ -10,7 +10,7 @@ import { PhotoThumbnail } from "../../../components/photos";
 import { useDevice } from "../../../device";
 import { getMediaUrl } from "../../../services/media";
 import { useSession } from "../../../services/session/SessionProvider";
-import { radii, useTheme } from "../../../theme";
+import { radii, useCompactLayout, useTheme } from "../../../theme";
 import { formatDate } from "../../../utils";
 import { shortenForFileName } from "../../../utils/fileName";
 import { PAPER } from "./paper";
@@ -21,6 +21,7 @@ type PdfAction = "printRemotePdf" | "shareRemoteFile";
 export function SignedSignature({ contract }: { contract: ContractResponse }): ReactNode {
   const { t } = useTranslation();
   const { tones } = useTheme();
+  const isCompact = useCompactLayout();
   const { sharing } = useDevice();
   const { apiUrl, authHeaders } = useSession();
   const { signatureKey, pdfKey, signedAt, version, workerName: name } = contract;
@@ -63,14 +64,14 @@ export function SignedSignature({ contract }: { contract: ContractResponse }): R
         <ButtonRow>
           <Button
             variant="tinted"
-            icon={Printer}
+            icon={isCompact ? undefined : Printer}
             label={t("contracts.signature.openPdf")}
             busy={pendingAction === "printRemotePdf"}
             onPress={() => openPdf.mutate({ action: "printRemotePdf", key: pdfKey })}
           />
           <Button
             variant="neutral"
-            icon={Export}
+            icon={isCompact ? undefined : Export}
             label={t("common.share")}
             busy={pendingAction === "shareRemoteFile"}
             onPress={() => openPdf.mutate({ action: "shareRemoteFile", key: pdfKey })}
