@@ -11,6 +11,9 @@ interface KeyValueRowProps {
   previousValue?: string;
 }
 
+/** A longer value is prose, which reads better in the regular weight. */
+const MAX_SEMIBOLD_LENGTH = 60;
+
 /** A label and its value. A value that does not fit beside the label moves under it. */
 export function KeyValueRow({ label, value, previousValue }: KeyValueRowProps): ReactNode {
   return (
@@ -18,7 +21,11 @@ export function KeyValueRow({ label, value, previousValue }: KeyValueRowProps): 
       <Text variant="label" weight="medium" color="secondary" style={styles.text}>
         {label}
       </Text>
-      <Text variant="rowTitle" style={styles.text}>
+      <Text
+        variant="rowTitle"
+        weight={value.length > MAX_SEMIBOLD_LENGTH ? "regular" : "semibold"}
+        style={styles.text}
+      >
         {previousValue ? (
           <>
             <Text color="secondary" style={styles.previousValue}>
