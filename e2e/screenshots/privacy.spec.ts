@@ -73,7 +73,8 @@ test("deleted accounts", async ({ accounts, openApp }) => {
 });
 
 test("web page", async ({ accounts, browser, server }) => {
-  const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
+  const context = await browser.newContext();
+  const page = await context.newPage();
   for (const [name, outcome] of [
     ["tom", "blocked"],
     ["leo", "requested"],
@@ -85,7 +86,7 @@ test("web page", async ({ accounts, browser, server }) => {
     await submitWebCode(page, accounts, `${name}@example.com`);
     await capture(page, `privacy/web-${outcome}`);
   }
-  await page.close();
+  await context.close();
 });
 
 defineLoadStateTests([
