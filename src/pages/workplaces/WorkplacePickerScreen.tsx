@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { Header, IconButton, Screen } from "../../components";
 import { useAccount } from "../../services/session/AccountProvider";
+import { getGreetingName } from "../../utils";
 import { DeletionBanner } from "../privacy/DeletionNotice";
 import { WorkplaceList } from "./WorkplaceList";
 
@@ -15,7 +16,7 @@ export function WorkplacePickerScreen(): ReactNode {
 
   const header = (
     <Header
-      title={t("workplaces.picker.greeting", { name: user.displayName })}
+      title={t("workplaces.picker.greeting", { name: getGreetingName(user.displayName) })}
       status={t(`workplaces.picker.${memberships.length > 0 ? "status" : "emptyStatus"}`)}
       trailing={
         <IconButton

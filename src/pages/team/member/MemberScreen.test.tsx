@@ -55,6 +55,16 @@ it("leaves an admin's own rate to another admin", async () => {
   expect(screen.queryByRole("button", { name: /rate/ })).toBeNull();
 });
 
+it("opens a former member's records on the month they left", async () => {
+  const deactivatedAt = "2026-11-20T17:00:00-05:00";
+  mockMembers([OWN_MEMBER, createMember({ active: false, deactivatedAt })]);
+  const { user, navigationActions } = await renderMember();
+
+  await user.press(getButton(/^Records/));
+
+  expect(navigationActions).toMatchObject([{ payload: { params: { month: "2026-11" } } }]);
+});
+
 it("promotes only after a confirmation", async () => {
   const requests = mockApi("PATCH /memberships/:id", createMember({ role: "admin" }));
   const { user } = await renderMember();

@@ -54,7 +54,7 @@ export function MemberScreen({ route }: StaticScreenProps<{ membershipId: string
           <>
             <ProfileCard member={member} />
             <RowGroup>
-              <RecordsRow membershipId={membershipId} />
+              <RecordsRow member={member} />
               <MemberContractsRow membershipId={membershipId} />
               <MemberDocumentsRow membershipId={membershipId} />
             </RowGroup>
