@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { openWorkplaceContracts } from "../support/contracts";
 import { openCorrectionsList } from "../support/corrections";
+import { openDocumentOverview } from "../support/documents";
 import { getButton } from "../support/forms";
 import { openPayrollTab } from "../support/payroll";
 import { defineLoadStateTests, type ScreenCase } from "../support/states";
@@ -48,6 +49,16 @@ const SCREENS: Omit<ScreenCase, "userName">[] = [
       await pressButtons(page, /^Contracts, /, "New contract");
       await page.getByRole("radio", { name: "Jun Lee" }).click();
     },
+  },
+  {
+    name: "documents/detail",
+    urlPattern: /\/document-requirements\?/,
+    open: (page) => openDocumentOverview(page).then(() => pressButtons(page, /Mina Kim.*Expired/)),
+  },
+  {
+    name: "documents/member",
+    urlPattern: /\/document-requirements\?/,
+    open: (page) => pressButtons(page, /^Jun Lee, Since/, "Documents"),
   },
   { name: "payroll/month", urlPattern: /\/payroll\?/, open: openPayrollTab },
   {

@@ -2,20 +2,18 @@ import { capture, expect, setOffline, test } from "../support";
 import { getClockButton, getDayCell, openRecordsTab, sendTap } from "../support/attendance";
 import { defineLoadStateTests, LONG_NAME } from "../support/states";
 
-const MAIN_SCREEN = { hasVariants: true, hasAxeScan: true };
-
 test("Home, Records and Day detail", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("mina"));
   await expect(page.getByText(/so far/)).toBeVisible();
-  await capture(page, "home/off", MAIN_SCREEN);
+  await capture(page, "home/off");
 
   await openRecordsTab(page);
   await expect(page.getByText("Total time")).toBeVisible();
-  await capture(page, "records/month", MAIN_SCREEN);
+  await capture(page, "records/month");
 
   await getDayCell(page, "March 17").click();
   await expect(page.getByText("Recorded offline")).toBeVisible();
-  await capture(page, "records/day", MAIN_SCREEN);
+  await capture(page, "records/day");
 });
 
 test("working", async ({ accounts, openApp }) => {
@@ -44,7 +42,7 @@ test("offline", async ({ accounts, clock, openApp }) => {
 
   await clock.advance({ hours: 3, minutes: 35 });
   await expect(page.getByText("3h35m")).toBeVisible();
-  await capture(page, "home/pending-sync", MAIN_SCREEN);
+  await capture(page, "home/pending-sync");
 
   await openRecordsTab(page);
   await expect(page.getByText("Start at 9:02 AM")).toBeVisible();
@@ -54,7 +52,7 @@ test("offline", async ({ accounts, clock, openApp }) => {
 test("a forgotten clock-out", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("tom"));
   await expect(page.getByText("Did you forget to end work?")).toBeVisible();
-  await capture(page, "home/needs-correction", MAIN_SCREEN);
+  await capture(page, "home/needs-correction");
 
   await openRecordsTab(page);
   await expect(page.getByText("Total time")).toBeVisible();
@@ -92,11 +90,11 @@ test("a conflict and a flagged shift", async ({ accounts, openApp }) => {
 
   await openRecordsTab(page);
   await expect(page.getByText(/These totals include/)).toBeVisible();
-  await capture(page, "records/month-flagged", { hasVariants: true });
+  await capture(page, "records/month-flagged");
 
   await getDayCell(page, "March 23").click();
   await expect(page.getByText("History")).toBeVisible();
-  await capture(page, "records/day-conflict", MAIN_SCREEN);
+  await capture(page, "records/day-conflict");
 });
 
 test("a closed month", async ({ accounts, openApp }) => {
@@ -125,11 +123,11 @@ test("long names and two workplaces", async ({ accounts, openApp }) => {
   await sendTap(worker, "out", 21 * 60);
   const page = await openApp(worker);
   await expect(page.getByText("You’re still working at Juniper Café")).toBeVisible();
-  await capture(page, "home/long-text", MAIN_SCREEN);
+  await capture(page, "home/long-text");
 
   await openRecordsTab(page);
   await expect(page.getByText("Total time")).toBeVisible();
-  await capture(page, "records/month-long-text", MAIN_SCREEN);
+  await capture(page, "records/month-long-text");
 });
 
 defineLoadStateTests([

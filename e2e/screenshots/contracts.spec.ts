@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { withdrawContract } from "../../src/api/generated/sdk.gen";
-import { capture, expect, setOffline, test } from "../support";
+import { listContracts, withdrawContract } from "../../src/api/generated/sdk.gen";
+import { capture, expect, setOffline, tapNotification, test } from "../support";
 import {
   completeSignatureForm,
   createSentContract,
@@ -9,9 +9,7 @@ import {
   openWorkplaceContracts,
 } from "../support/contracts";
 import { getButton, getField } from "../support/forms";
-import { captureBusyState, LONG_NAME } from "../support/states";
-
-const FULL_CHECK = { hasVariants: true, hasAxeScan: true };
+import { captureBusyState, defineLoadStateTests, LONG_NAME } from "../support/states";
 
 async function scrollToHeading(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
@@ -21,19 +19,19 @@ test("the workplace's contracts", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("dana"));
   await openWorkplaceContracts(page);
   await expect(getButton(page, /Jun Lee.*Proposal/)).toBeVisible();
-  await capture(page, "contracts/admin-list", FULL_CHECK);
+  await capture(page, "contracts/admin-list");
 
   await getButton(page, /Jun Lee.*Proposal/).click();
-  await capture(page, "contracts/admin-proposal", FULL_CHECK);
+  await capture(page, "contracts/admin-proposal");
   await getButton(page, "Withdraw").click();
   await capture(page, "contracts/withdraw");
   await getButton(page, "Cancel").click();
 
   await getButton(page, "New version").click();
   await getButton(page, "Add to special terms").click();
-  await capture(page, "contracts/editor", FULL_CHECK);
+  await capture(page, "contracts/editor");
   await scrollToHeading(page, /^Special terms/);
-  await capture(page, "contracts/editor-special-terms", FULL_CHECK);
+  await capture(page, "contracts/editor-special-terms");
   await getField(page, "Special term 2").fill("No shifts on שבת.");
   await getButton(page, "Send").click();
   await expect(getButton(page, "Send contract")).toBeVisible();
@@ -45,7 +43,10 @@ test("the workplace's contracts", async ({ accounts, openApp }) => {
 
   await getButton(page, "Preview").click();
   await expect(getButton(page, "Delete draft")).toBeVisible();
-  await capture(page, "contracts/draft", FULL_CHECK);
+  await capture(page, "contracts/draft");
+  await getButton(page, "Edit").click();
+  await expect(getButton(page, "Preview")).toBeVisible();
+  await capture(page, "contracts/editor-draft");
 });
 
 test("a workplace without contracts", async ({ accounts, openApp }) => {
@@ -85,7 +86,7 @@ test("a worker's contracts", async ({ accounts, openApp }) => {
   await page.getByRole("tab", { name: /^Files/ }).click();
   await page.getByRole("tab", { name: /^Contracts/ }).click();
   await expect(getButton(page, /Contract v2/)).toBeVisible();
-  await capture(page, "contracts/worker-list", FULL_CHECK);
+  await capture(page, "contracts/worker-list");
 });
 
 test("a member's contracts", async ({ accounts, openApp }) => {
@@ -100,14 +101,14 @@ test("a member's contracts", async ({ accounts, openApp }) => {
 test("proposing and signing", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("mina"));
   await openContractToSign(page);
-  await capture(page, "contracts/to-sign", FULL_CHECK);
+  await capture(page, "contracts/to-sign");
   await getButton(page, "Propose a change").click();
-  await capture(page, "contracts/propose", FULL_CHECK);
+  await capture(page, "contracts/propose");
   await getButton(page, "Back").click();
 
   await getButton(page, "Sign").click();
   await scrollToHeading(page, "Your signature");
-  await capture(page, "contracts/signature-missing", FULL_CHECK);
+  await capture(page, "contracts/signature-missing");
   await completeSignatureForm(page);
   await scrollToHeading(page, "Special terms");
   await capture(page, "contracts/signature");
@@ -121,8 +122,21 @@ test("proposing and signing", async ({ accounts, openApp }) => {
   await captureBusyState(getButton(page, "Retry"), "contracts/signature-busy", /\/sign$/);
   await expect(getButton(page, "Open PDF")).toBeVisible();
   await scrollToHeading(page, "Signature");
-  await capture(page, "contracts/signed", FULL_CHECK);
+  await capture(page, "contracts/signed");
   await getButton(page, /^v1/).click();
   await expect(getButton(page, "Open v2")).toBeVisible();
   await capture(page, "contracts/superseded");
 });
+
+defineLoadStateTests([
+  {
+    name: "contracts/view",
+    userName: "jun",
+    urlPattern: /\/contracts(\?|\/[^/]+$)/,
+    // A list passes its contract to the view, so only a notification opens it without data.
+    async open(page, { client, workplaceId }) {
+      const { data } = await listContracts({ client, query: { workplaceId } });
+      await tapNotification(page, { type: "contract_sent", contractId: data.items[0]?.id });
+    },
+  },
+]);

@@ -11,8 +11,6 @@ import {
 import { getButton } from "../support/forms";
 import { captureBusyState, LONG_NAME } from "../support/states";
 
-const MAIN_SCREEN = { hasVariants: true, hasAxeScan: true };
-
 test("a worker's requests", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("mina"));
   await openRecordsTab(page);
@@ -26,7 +24,7 @@ test("a worker's requests", async ({ accounts, openApp }) => {
   await getButton(page, "Back").click();
   await getDayCell(page, "March 17").click();
   await expect(page.getByText(/Waiting for a manager/)).toBeVisible();
-  await capture(page, "corrections/day-pending", MAIN_SCREEN);
+  await capture(page, "corrections/day-pending");
 
   await page.getByText("Withdraw", { exact: true }).click();
   await expect(page.getByText("Withdraw this request?")).toBeVisible();
@@ -39,7 +37,7 @@ test("the form", async ({ accounts, openApp }) => {
   await getButton(page, "Request correction").click();
   await pickDateTime(getPickerField(page, "End time"), "16:15");
   await expect(page.getByText("3h14m")).toBeVisible();
-  await capture(page, "corrections/form", MAIN_SCREEN);
+  await capture(page, "corrections/form");
 
   await pickDateTime(getPickerField(page, "Start time"), "12:00");
   await getButton(page, "Send request").click();
@@ -85,7 +83,7 @@ test("the admin's list", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("dana"));
   await openCorrectionsList(page);
   await expect(page.getByText("2 waiting for you")).toBeVisible();
-  await capture(page, "corrections/pending", MAIN_SCREEN);
+  await capture(page, "corrections/pending");
 
   await getButton(page, "Reject").first().click();
   await getButton(page, "Reject request").click();
@@ -95,7 +93,7 @@ test("the admin's list", async ({ accounts, openApp }) => {
   await getButton(page, "Cancel").click();
   await page.getByText("Decided").click();
   await expect(page.getByText(/Rejected by/)).toBeVisible();
-  await capture(page, "corrections/decided", MAIN_SCREEN);
+  await capture(page, "corrections/decided");
 });
 
 test("the list without data", async ({ accounts, openApp }) => {
@@ -125,7 +123,7 @@ test("a refused approval", async ({ accounts, openApp }) => {
   await expect(page.getByText("1 waiting for you")).toBeVisible();
   await getButton(page, "Approve").click();
   await expect(page.getByText(/This overlaps/)).toBeVisible();
-  await capture(page, "corrections/approval-refused", { hasVariants: true });
+  await capture(page, "corrections/approval-refused");
 });
 
 test("the reminder", async ({ accounts, openApp }) => {
@@ -133,7 +131,7 @@ test("the reminder", async ({ accounts, openApp }) => {
   await page.getByRole("tab", { name: "Settings" }).click();
   await page.getByText("Shift reminder").click();
   await page.getByText("After 9 hours").click();
-  await capture(page, "corrections/reminder", MAIN_SCREEN);
+  await capture(page, "corrections/reminder");
 });
 
 test("a forgotten shift, filed by the admin", async ({ accounts, openApp }) => {

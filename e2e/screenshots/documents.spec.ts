@@ -7,19 +7,22 @@ import {
   openFilesTab,
 } from "../support/documents";
 import { getButton, getField } from "../support/forms";
-import { captureBusyState, defineLoadStateTests, LONG_NAME } from "../support/states";
-
-const FULL_CHECK = { hasVariants: true, hasAxeScan: true };
+import {
+  captureBusyState,
+  captureOfflineState,
+  defineLoadStateTests,
+  LONG_NAME,
+} from "../support/states";
 
 test("a worker's files", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("mina"));
   await openFilesTab(page);
   await expect(page.getByText("2 of 4 on file")).toBeVisible();
-  await capture(page, "documents/files", FULL_CHECK);
+  await capture(page, "documents/files");
 
   await getButton(page, /Work permit/).click();
   await expect(page.getByText("Earlier submissions")).toBeVisible();
-  await capture(page, "documents/expiring", FULL_CHECK);
+  await capture(page, "documents/expiring");
   await getButton(page, "Page 1").click();
   await capture(page, "documents/viewer");
   await getButton(page, "Close").click();
@@ -39,7 +42,7 @@ test("an upload", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.createWorker(admin), { isCameraDenied: true });
   await openFilesTab(page);
   await getButton(page, /Missing/).click();
-  await capture(page, "documents/add-empty", FULL_CHECK);
+  await capture(page, "documents/add-empty");
   await getButton(page, "Add a photo").click();
   await getButton(page, "Take a photo").click();
   await expect(getButton(page, "Take a photo")).toBeHidden();
@@ -52,7 +55,7 @@ test("an upload", async ({ accounts, openApp }) => {
   await failUpload(page, 2);
   await getButton(page, "Upload").click();
   await expect(page.getByText("1 page wasn’t sent")).toBeVisible();
-  await capture(page, "documents/add-failed", FULL_CHECK);
+  await capture(page, "documents/add-failed");
   await page.route("**/media", () => {});
   await getButton(page, "Retry").click();
   await capture(page, "documents/add-uploading");
@@ -62,12 +65,14 @@ test("the workplace's documents", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("dana"));
   await openDocumentOverview(page);
   await expect(getButton(page, /Tom Novak.*Resubmit/)).toBeVisible();
-  await capture(page, "documents/overview", FULL_CHECK);
+  await capture(page, "documents/overview");
   await getButton(page, /^Food handler card/).click();
   await capture(page, "documents/type-members");
+  // The list reads the overview's query, so it has no loading or error state of its own.
+  await captureOfflineState(page, "documents/type-members-offline");
   await getButton(page, /Mina Kim.*Expired/).click();
   await expect(getButton(page, "Ask to resubmit")).toBeVisible();
-  await capture(page, "documents/admin-expired", FULL_CHECK);
+  await capture(page, "documents/admin-expired");
   await getButton(page, "Ask to resubmit").click();
   await getButton(page, "Send request").click();
   await capture(page, "documents/resubmission");
@@ -90,7 +95,7 @@ test("the workplace's documents", async ({ accounts, openApp }) => {
   await expect(page.getByText("4 required documents")).toBeVisible();
   await capture(page, "documents/rules");
   await getButton(page, /^Food handler card/).click();
-  await capture(page, "documents/rule", FULL_CHECK);
+  await capture(page, "documents/rule");
 });
 
 test("a workplace without rules", async ({ accounts, openApp }) => {
@@ -107,7 +112,14 @@ test("a former member's files", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("leo"));
   await openFilesTab(page);
   await expect(getButton(page, /Photo ID/)).toBeVisible();
-  await capture(page, "documents/files-former", FULL_CHECK);
+  await capture(page, "documents/files-former");
+});
+
+test("an admin's own files", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("dana"));
+  await getButton(page, /^Your files/).click();
+  await expect(page.getByText(/\d of \d on file/)).toBeVisible();
+  await capture(page, "documents/files-admin");
 });
 
 test("files without rules", async ({ accounts, openApp }) => {
@@ -124,7 +136,7 @@ test("long text and a busy rule form", async ({ accounts, openApp }) => {
   const page = await openApp(admin);
   await openDocumentOverview(page);
   await expect(getButton(page, /Maria.*Missing/)).toBeVisible();
-  await capture(page, "documents/overview-long-text", FULL_CHECK);
+  await capture(page, "documents/overview-long-text");
 
   await getButton(page, "Document rules").click();
   await getButton(page, /^Certificate/).click();

@@ -15,7 +15,7 @@ for (const { locale, text, dayLabel } of LOCALES) {
 
   async function captureScreen(page: Page, name: string): Promise<void> {
     await expect(page.getByRole("progressbar", { name: text.common.loading })).toHaveCount(0);
-    await capture(page, `languages/${locale}/${name}`, { hasVariants: true });
+    await capture(page, `languages/${locale}/${name}`);
   }
 
   async function captureTab(page: Page, name: keyof typeof text.navigation): Promise<void> {

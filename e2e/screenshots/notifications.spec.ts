@@ -13,7 +13,7 @@ for (const name of ["mina", "dana"]) {
       .getByText(/\d unread|caught up/)
       .last()
       .waitFor();
-    await capture(page, `notifications/inbox-${name}`, { hasVariants: true, hasAxeScan: true });
+    await capture(page, `notifications/inbox-${name}`);
   });
 }
 
@@ -26,7 +26,7 @@ test("inbox across workplaces", async ({ accounts, openApp }) => {
   const page = await openApp(worker, { notificationPermission: "undetermined" });
   await getButton(page, "Notifications, 2 new").click();
   await getButton(page, "Not now").waitFor();
-  await capture(page, "notifications/inbox-permission", { hasVariants: true, hasAxeScan: true });
+  await capture(page, "notifications/inbox-permission");
 });
 
 test("inbox without entries", async ({ accounts, openApp }) => {
@@ -52,10 +52,7 @@ for (const permission of ["granted", "undetermined", "denied"] as const) {
     });
     await openSettingsRow(page, /^Notifications/);
     await page.getByRole("switch", { name: "Payroll" }).click();
-    await capture(page, `notifications/settings-${permission}`, {
-      hasVariants: permission === "denied",
-      hasAxeScan: true,
-    });
+    await capture(page, `notifications/settings-${permission}`);
   });
 }
 

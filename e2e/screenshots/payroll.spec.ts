@@ -2,16 +2,18 @@ import { capture, expect, setOffline, test } from "../support";
 import { createShift, openRecordsTab, sendTap } from "../support/attendance";
 import { getButton } from "../support/forms";
 import { openPayrollTab, selectPreviousMonth, shareFile } from "../support/payroll";
-import { captureBusyState, LONG_NAME } from "../support/states";
+import { captureBusyState, captureOfflineState, LONG_NAME } from "../support/states";
 
 test("current month", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("dana"));
   await openPayrollTab(page);
   await expect(page.getByText("February isn’t closed yet.")).toBeVisible();
-  await capture(page, "payroll/current", { hasVariants: true, hasAxeScan: true });
+  await capture(page, "payroll/current");
   await getButton(page, "Review").click();
   await expect(page.getByText("Settle before closing")).toBeVisible();
-  await capture(page, "payroll/review", { hasVariants: true });
+  await capture(page, "payroll/review");
+  // The list reads the month's query, so it has no loading or error state of its own.
+  await captureOfflineState(page, "payroll/review-offline");
   await getButton(page, "Back").click();
   await getButton(page, "Export").click();
   await capture(page, "payroll/export");
@@ -41,7 +43,7 @@ test("closing and reopening", async ({ accounts, openApp }) => {
   await expect(getButton(page, "Close February")).toBeVisible();
   await capture(page, "payroll/ready");
   await getButton(page, "Close February").click();
-  await capture(page, "payroll/close", { hasVariants: true });
+  await capture(page, "payroll/close");
   await captureBusyState(getButton(page, "Close month"), "payroll/close-busy", /\/close/);
   await expect(page.getByText("February 2027 · closed")).toBeVisible();
   await capture(page, "payroll/closed");
@@ -59,7 +61,7 @@ test("long names and a missing rate", async ({ accounts, clock, openApp }) => {
   const page = await openApp(admin);
   await openPayrollTab(page);
   await expect(page.getByText(LONG_NAME).last()).toBeVisible();
-  await capture(page, "payroll/long-text", { hasVariants: true });
+  await capture(page, "payroll/long-text");
 });
 
 test("empty", async ({ accounts, openApp }) => {

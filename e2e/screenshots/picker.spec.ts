@@ -31,7 +31,7 @@ test("picker with long text", async ({ accounts, openApp }) => {
   await page.getByLabel("Add an option").fill("Grandmother’s Käsespätzle bowl");
   await captureBusyState(getButton(page, "Add"), "picker/busy", /\/food-options$/);
   await getButton(page, "Pick").click();
-  await capture(page, "picker/long-text", { hasVariants: true, hasAxeScan: true });
+  await capture(page, "picker/long-text");
 });
 
 defineLoadStateTests([

@@ -23,7 +23,7 @@ test("deletion request and locked state", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.createWorker(await accounts.createAdmin()));
   await openSettingsRow(page, "Request data deletion");
   await getButton(page, "Delete my account").waitFor();
-  await capture(page, "privacy/deletion", { hasVariants: true, hasAxeScan: true });
+  await capture(page, "privacy/deletion");
   await getButton(page, "Delete my account").click();
   await capture(page, "privacy/deletion-confirm");
   await captureBusyState(
@@ -36,7 +36,7 @@ test("deletion request and locked state", async ({ accounts, openApp }) => {
 
   await page.reload();
   await page.getByText(/^It will be erased/).waitFor();
-  await capture(page, "privacy/locked-home", { hasVariants: true });
+  await capture(page, "privacy/locked-home");
   await page.getByRole("tab", { name: "Settings" }).click();
   await capture(page, "privacy/locked-settings");
   await page.getByRole("tab", { name: "Messages" }).click();
@@ -69,7 +69,7 @@ test("deleted accounts", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("dana"));
   await openSettingsRow(page, "Deleted accounts");
   await getButton(page, /^Download the records/).waitFor();
-  await capture(page, "privacy/exports", { hasVariants: true });
+  await capture(page, "privacy/exports");
 });
 
 test("web page", async ({ accounts, browser, server }) => {

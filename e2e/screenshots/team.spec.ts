@@ -22,7 +22,7 @@ async function scrollToText(page: Page, text: string | RegExp): Promise<void> {
 test("admin home", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("dana"));
   await expect(page.getByText(/Working now · /)).toBeVisible();
-  await capture(page, "team/home", { hasVariants: true });
+  await capture(page, "team/home");
   await scrollToText(page, /^Off · /);
   await capture(page, "team/home-end");
 });
@@ -31,7 +31,7 @@ test("workers and a member", async ({ accounts, openApp }) => {
   const page = await openApp(await accounts.signInDemoUser("dana"));
   await openWorkersTab(page);
   await expect(page.getByText(/working now$/)).toBeVisible();
-  await capture(page, "team/workers", { hasVariants: true });
+  await capture(page, "team/workers");
   await page.getByText(/^Former/).click();
   await capture(page, "team/workers-former");
   await page.getByLabel("Search members").fill("zzz");
@@ -46,11 +46,19 @@ test("workers and a member", async ({ accounts, openApp }) => {
 
   await openMember(page, "Mina Kim");
   await expect(page.getByText("mina@example.com")).toBeVisible();
-  await capture(page, "team/member", { hasVariants: true });
+  await capture(page, "team/member");
   await scrollToText(page, "Access");
   await capture(page, "team/member-end");
   await getButton(page, "Deactivate").click();
   await capture(page, "team/deactivate");
+});
+
+test("a member's records", async ({ accounts, openApp }) => {
+  const page = await openApp(await accounts.signInDemoUser("dana"));
+  await openMember(page, "Mina Kim");
+  await getButton(page, /^Records/).click();
+  await expect(page.getByText("Total time")).toBeVisible();
+  await capture(page, "team/member-records");
 });
 
 test("rate form", async ({ accounts, openApp }) => {
@@ -60,7 +68,7 @@ test("rate form", async ({ accounts, openApp }) => {
   await getButton(page, "Save rate").click();
   await capture(page, "team/rate-invalid");
   await getField(page, "New rate").fill("19.25");
-  await capture(page, "team/rate", { hasVariants: true });
+  await capture(page, "team/rate");
   await pickDateTime(getButton(page, /^Takes effect on/), "2027-03-01");
   await getButton(page, "Save rate").click();
   await capture(page, "team/rate-backdate");
@@ -72,11 +80,11 @@ test("settings and history", async ({ accounts, openApp }) => {
   await openWorkersTab(page);
   await getButton(page, "Workplace history").click();
   await expect(page.getByText(/by Dana Ortiz/).first()).toBeVisible();
-  await capture(page, "team/history", { hasVariants: true });
+  await capture(page, "team/history");
   await getButton(page, "Back").click();
   await getButton(page, "Workplace settings").click();
   await expect(page.getByText(/are fixed/)).toBeVisible();
-  await capture(page, "team/settings", { hasVariants: true });
+  await capture(page, "team/settings");
   await scrollToText(page, "Record keeping");
   await capture(page, "team/settings-end");
 });
@@ -94,7 +102,7 @@ test("a worker's history and leaving", async ({ accounts, openApp }) => {
 test("a new workplace", async ({ accounts, clock, openApp }) => {
   const page = await openApp(await accounts.createAdmin());
   await expect(page.getByText("Set up your workplace")).toBeVisible();
-  await capture(page, "team/home-new", { hasVariants: true });
+  await capture(page, "team/home-new");
   await openWorkersTab(page);
   await capture(page, "team/workers-alone");
   await getButton(page, "Get a new code").click();
@@ -129,14 +137,14 @@ test("a team that needs attention", async ({ accounts, openApp }) => {
 
   const page = await openApp(admin);
   await scrollToText(page, /Needs attention/);
-  await capture(page, "team/home-attention", { hasVariants: true });
+  await capture(page, "team/home-attention");
   await openMember(page, "Maria");
-  await capture(page, "team/member-without-rate", { hasVariants: true });
+  await capture(page, "team/member-without-rate");
   await getButton(page, "Back").click();
   await capture(page, "team/workers-long-name");
   await openMember(page, "Mina Kim");
   await expect(page.getByText("Upcoming")).toBeVisible();
-  await capture(page, "team/member-rates", { hasVariants: true });
+  await capture(page, "team/member-rates");
   await getButton(page, "Back").click();
   await getButton(page, "Workplace history").click();
   await expect(page.getByText("Settings changed")).toBeVisible();

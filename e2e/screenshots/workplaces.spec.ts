@@ -46,5 +46,5 @@ test("long names", async ({ accounts, openApp }) => {
   const admin = await accounts.createAdmin({ displayName: LONG_NAME, workplace });
   const page = await openApp(admin);
   await getButton(page, /switch workplace/).click();
-  await capture(page, "workplaces/switcher-long-text", { hasVariants: true });
+  await capture(page, "workplaces/switcher-long-text");
 });

@@ -11,10 +11,8 @@ const NARROW_VIEWPORT = { width: 320, height: 640 };
 const MAX_SETTLE_ATTEMPTS = 8;
 
 export interface CaptureOptions {
-  /** Also saves `-narrow` (320 wide) and `-large-text` (200%). SCREENSHOT_VARIANTS=1 sets it. */
+  /** Also saves `-narrow` (320 wide) and `-large-text` (200%). Defaults to true. */
   hasVariants?: boolean;
-  /** Fails the test on a serious axe violation in either theme. SCREENSHOT_AXE=1 sets it. */
-  hasAxeScan?: boolean;
 }
 
 /** Saves once two screenshots in a row are equal, or an endless animation has used the attempts. */
@@ -32,7 +30,9 @@ async function saveScreenshot(page: Page, name: string): Promise<void> {
 }
 
 async function expectAccessible(page: Page, name: string): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ["violations"] })
+    .analyze();
   const seriousViolations = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
@@ -50,21 +50,19 @@ async function saveVariants(page: Page, name: string): Promise<void> {
   await scaleText(page, 1);
 }
 
-/** Saves the page as screenshots/<name>-light.png and <name>-dark.png. `name` may have a "/". */
+/**
+ * Saves the page as screenshots/<name>-light.png and <name>-dark.png, and fails the test on a
+ * serious axe violation in either theme. `name` may have a "/".
+ */
 export async function capture(
   page: Page,
   name: string,
-  {
-    hasVariants = process.env.SCREENSHOT_VARIANTS === "1",
-    hasAxeScan = process.env.SCREENSHOT_AXE === "1",
-  }: CaptureOptions = {},
+  { hasVariants = true }: CaptureOptions = {},
 ): Promise<void> {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `${name}-${colorScheme}`);
-    if (hasAxeScan) {
-      await expectAccessible(page, `${name}-${colorScheme}`);
-    }
+    await expectAccessible(page, `${name}-${colorScheme}`);
   }
   if (hasVariants) {
     await saveVariants(page, name);

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
+import type { TestMember } from "./Accounts";
 import { setOffline } from "./actions";
 import { capture } from "./capture";
 import { test } from "./fixtures";
@@ -18,7 +19,7 @@ export interface ScreenCase {
   /** Matches the URLs of the requests that load the screen, and none that `open` depends on. */
   urlPattern: RegExp;
   /** Navigates from Home to the screen. */
-  open?: (page: Page) => Promise<unknown>;
+  open?: (page: Page, user: TestMember) => Promise<unknown>;
 }
 
 /** Leaves the matching requests pending. Returns the function that lets `outcome` happen. */
@@ -43,7 +44,8 @@ export function defineLoadStateTests(screens: ScreenCase[]): void {
   for (const { name, userName, urlPattern, open } of screens) {
     test(`${name}: loading, error, offline`, async ({ accounts, openApp }) => {
       let failRequests = (): void => {};
-      const page = await openApp(await accounts.signInDemoUser(userName), {
+      const user = await accounts.signInDemoUser(userName);
+      const page = await openApp(user, {
         async beforeLaunch(newPage) {
           await newPage.addInitScript(disableRequestTimeout);
           failRequests = await holdRequests(newPage, urlPattern, "abort");
@@ -52,7 +54,7 @@ export function defineLoadStateTests(screens: ScreenCase[]): void {
       const skeletons = page.getByRole("progressbar", { name: "Loading" });
       const retryButtons = getButton(page, "Retry");
       await page.getByRole("tab", { name: /^Home/ }).waitFor();
-      await open?.(page);
+      await open?.(page, user);
       await expect(skeletons.first()).toBeVisible();
       await capture(page, `${name}-loading`, WITHOUT_VARIANTS);
 
@@ -63,10 +65,16 @@ export function defineLoadStateTests(screens: ScreenCase[]): void {
       await page.unroute(urlPattern);
       await retryButtons.first().click();
       await expect(retryButtons.or(skeletons)).toHaveCount(0);
-      await setOffline(page, true);
-      await capture(page, `${name}-offline`, WITHOUT_VARIANTS);
+      await captureOfflineState(page, `${name}-offline`);
     });
   }
+}
+
+/** Captures `name` without a connection, then reconnects. */
+export async function captureOfflineState(page: Page, name: string): Promise<void> {
+  await setOffline(page, true);
+  await capture(page, name, WITHOUT_VARIANTS);
+  await setOffline(page, false);
 }
 
 /** Presses `button`, captures `name` while its request is pending, then lets the request through. */
