@@ -43,7 +43,7 @@ export function Banner({
           {message}
         </MessageText>
         {action && isActionStacked && (
-          <TextLink {...action} color={tone} style={styles.stackedAction} />
+          <TextLink {...action} color={tone} align="left" style={styles.stackedAction} />
         )}
       </View>
       {action && !isActionStacked && (
@@ -64,5 +64,10 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, gap: 2 },
   inlineAction: { marginVertical: -spacing.md },
-  stackedAction: { alignSelf: "flex-start", marginTop: -spacing.sm, marginBottom: -spacing.md },
+  stackedAction: {
+    alignSelf: "flex-start",
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+    paddingVertical: spacing.md,
+  },
 });

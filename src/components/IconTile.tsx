@@ -30,5 +30,5 @@ export function IconTile({
 
 const styles = StyleSheet.create({
   tile: { alignItems: "center", justifyContent: "center" },
-  badge: { position: "absolute", top: -5, left: "72%" },
+  badge: { position: "absolute", top: -5, left: "64%" },
 });

@@ -24,6 +24,8 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A one-word label cannot wrap, so a narrower segment allows less scaling.
+  const maxFontScale = options.length > 3 ? 1.2 : 1.4;
   return (
     <View role="tablist" style={[styles.track, styles[variant]]}>
       {options.map(({ value, label, badgeCount: count }) => {
@@ -47,7 +49,7 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 align="center"
                 color={isSelected ? "accent" : "secondary"}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxFontScale}
                 style={styles.label}
               >
                 {label}

@@ -3,12 +3,13 @@ import { StyleSheet } from "react-native";
 
 import { sizes } from "../theme";
 import { Pressable, type PressableProps } from "./Pressable";
-import { Text, type TextColor } from "./Text";
+import { Text, type TextColor, type TextProps } from "./Text";
 
 interface TextLinkProps extends Omit<PressableProps, "children" | "onPress"> {
   label: string;
   onPress: () => void;
   color?: TextColor;
+  align?: TextProps["align"];
 }
 
 /** A button that is only text, with a full-size touch target. */
@@ -16,6 +17,7 @@ export function TextLink({
   label,
   onPress,
   color = "accent",
+  align = "center",
   style,
   ...props
 }: TextLinkProps): ReactNode {
@@ -24,7 +26,7 @@ export function TextLink({
       <Text
         variant="label"
         weight="bold"
-        align="center"
+        align={align}
         color={props.disabled ? "secondary" : color}
       >
         {label}

@@ -98,7 +98,7 @@ const toastConfig: ToastConfig = { card: (params) => <ToastCard {...params} /> }
 /** Renders the toasts of `showToast`. Mount it after the navigator. */
 export function ToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
-  return <Toast config={toastConfig} type="card" topOffset={top + spacing.sm} />;
+  return <Toast config={toastConfig} type="card" topOffset={top + spacing.xs} />;
 }
 
 /**
@@ -118,6 +118,8 @@ export function ModalToastHost(): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   passive: { pointerEvents: "none" },
   card: {
+    // Wider than the content, to cover the badge of a header button.
+    marginHorizontal: -spacing.sm,
     padding: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,
